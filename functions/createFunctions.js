@@ -1,0 +1,42 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
+import { createCallable } from './callables/callable.js';
+import { executeCommand } from './commands/executeCommand.js';
+import { FUNCTIONS_REGION } from './domain/region.js';
+import createMediaFunctions from './media/index.js';
+import { exchangeIdToken } from './signIn/exchangeIdToken.js';
+import { createEntraProvider, createGoogleProvider } from './signIn/providers.js';
+import createAttendanceTriggers from './triggers/attendance.js';
+import createDecisionTriggers from './triggers/decisions.js';
+import createDocumentTriggers from './triggers/documents.js';
+import createOrganizationTriggers from './triggers/organization.js';
+
+/**
+ * Builds every deployed function. The entries of `background` deploy as `background-<name>`.
+ *
+ * @type {(config: ReturnType<import('./config.js').readConfig>) => object}
+ */
+export const createFunctions = (config) => {
+    setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB' });
+    const app = initializeApp();
+    const db = getFirestore(app);
+    const identityProviders = { entra: createEntraProvider(config.entra), google: createGoogleProvider(config.google) };
+    const dependencies = { db, config };
+    return {
+        exchangeIdToken: createCallable({ timeoutSeconds: 30 }, ({ data }) =>
+            exchangeIdToken({ db, auth: getAuth(app), identityProviders }, data),
+        ),
+        executeCommand: createCallable({ memory: '1GiB', concurrency: 20, timeoutSeconds: 120 }, (request) =>
+            executeCommand(db, request),
+        ),
+        ...createMediaFunctions(dependencies),
+        background: {
+            ...createOrganizationTriggers(dependencies),
+            ...createAttendanceTriggers(dependencies),
+            ...createDecisionTriggers(dependencies),
+            ...createDocumentTriggers(dependencies),
+        },
+    };
+};

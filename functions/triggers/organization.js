@@ -1,0 +1,8 @@
+import { createRecordTrigger } from './recordTrigger.js';
+
+export default ({ db }) => ({
+    onOrgUnitWritten: createRecordTrigger(db, 'orgUnits'),
+    onLocationWritten: createRecordTrigger(db, 'locations'),
+    onEmployeeWritten: createRecordTrigger(db, 'employees'),
+    onManagerWritten: createRecordTrigger(db, 'managers'),
+});
