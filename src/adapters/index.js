@@ -1,0 +1,17 @@
+import { getLocales } from 'react-native-localize';
+import { backButton } from './backButton';
+import DatePicker from './DatePicker';
+import { fileServices } from './files';
+import { biometrics, keychain } from './keychain';
+import { createSso } from './sso';
+
+/** Builds the native implementation of every device service that `App` takes. */
+export const createDeviceServices = (appConfig) => ({
+    sso: createSso(appConfig.providers),
+    keychain,
+    biometrics,
+    backButton,
+    getDeviceLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+    DatePicker,
+    ...fileServices,
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { useTheme } from '../theme/useTheme';
+import AppIcon from './AppIcon';
+import IconAction from './IconAction';
+
+const SearchInput = ({ label, value, onChange }) => {
+    const { t } = useTranslation();
+    const { colors, scheme } = useTheme();
+    return (
+        <View className="flex-row items-center gap-2 rounded-md border border-border bg-surface pl-3">
+            <AppIcon name="search" size={16} tone="tertiary" />
+            <TextInput
+                role="searchbox"
+                aria-label={label}
+                placeholder={label}
+                placeholderTextColor={colors.tertiary}
+                keyboardAppearance={scheme}
+                value={value}
+                onChangeText={onChange}
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="search"
+                className="min-h-11 min-w-0 flex-1 font-regular text-base text-primary"
+            />
+            {value ? (
+                <IconAction icon="x" tone="tertiary" label={t('common.clearSearch')} onPress={() => onChange('')} />
+            ) : null}
+        </View>
+    );
+};
+
+export default SearchInput;

@@ -1,0 +1,4 @@
+import { useWindowDimensions } from 'react-native';
+import { TABLET_MIN_WIDTH } from '../theme/tokens';
+
+export const useIsTablet = () => useWindowDimensions().width >= TABLET_MIN_WIDTH;

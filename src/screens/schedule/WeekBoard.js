@@ -1,0 +1,98 @@
+import { getIsoWeekday, getLocalDate } from '@smena/functions/domain/time';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QueryBoundary from '../../components/QueryBoundary';
+import SegmentedControl from '../../components/SegmentedControl';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useNow } from '../../hooks/useNow';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import DaySelector from './DaySelector';
+import EmptyWeek from './EmptyWeek';
+import ScheduleGrid from './grid/ScheduleGrid';
+import DragPreview from './people/DragPreview';
+import PeopleSidebar from './people/PeopleSidebar';
+import PeopleTray from './people/PeopleTray';
+import { useDragAssignment } from './people/useDragAssignment';
+import SlotSheet from './sheets/SlotSheet';
+import WeekAlerts from './WeekAlerts';
+import WeekSelector from './WeekSelector';
+
+const VIEW_MODES = ['week', 'day'];
+
+/** The grid with its toolbar and people. While a person is selected, tapping an empty slot assigns them. */
+const WeekBoard = ({ editor, toolbarActions }) => {
+    const { t } = useTranslation();
+    const isTablet = useIsTablet();
+    const { week, shifts, isEditable, focus } = editor;
+    const today = getLocalDate(useNow(), week.timeZone);
+    const [view, setView] = useState({ mode: 'week', dayIndex: getIsoWeekday(today) - 1, focus });
+    const [selectedEmployee, setSelectedEmployee] = useState(null);
+    const boardRef = useRef(null);
+    const gridRef = useRef(null);
+    const drag = useDragAssignment(editor, boardRef, gridRef);
+
+    if (view.focus !== focus) {
+        setView({ ...view, focus, dayIndex: editor.layout.findShift(focus?.shiftId)?.dayIndex ?? view.dayIndex });
+    }
+    const dayIndex = !isTablet && view.mode === 'day' ? view.dayIndex : null;
+    const selectedEmployeeId = editor.people.staff.find(({ id }) => id === selectedEmployee)?.id;
+    const toggleEmployee = useStableCallback((id) => setSelectedEmployee(id === selectedEmployeeId ? null : id));
+    const handlePressSlot = useStableCallback((shift) =>
+        selectedEmployeeId && isEditable && !shift.employeeId && !shift.isOpen
+            ? editor.assignShift(shift, selectedEmployeeId)
+            : editor.openSheet(SlotSheet, { shiftId: shift.id }),
+    );
+    const peopleProps = { editor, drag, selectedEmployeeId, onPressEmployee: toggleEmployee };
+
+    return (
+        <View ref={boardRef} collapsable={false} className={`flex-1 ${isTablet ? 'flex-row gap-4 p-4' : ''}`}>
+            {isTablet ? <PeopleSidebar {...peopleProps} /> : null}
+            <View className="flex-1">
+                <View className={`gap-2 ${isTablet ? 'pb-3' : 'px-3 py-2'}`}>
+                    <View className="flex-row flex-wrap items-center justify-between gap-2">
+                        <View className={isTablet ? 'w-[300px]' : 'grow basis-[200px]'}>
+                            <WeekSelector editor={editor} />
+                        </View>
+                        {toolbarActions ?? (
+                            <SegmentedControl
+                                label={t('schedule.view')}
+                                options={VIEW_MODES.map((value) => ({ value, label: t(`schedule.views.${value}`) }))}
+                                value={view.mode}
+                                onChange={(mode) => setView({ ...view, mode })}
+                            />
+                        )}
+                    </View>
+                    {dayIndex === null ? null : (
+                        <DaySelector
+                            week={week}
+                            dayIndex={dayIndex}
+                            onChange={(index) => setView({ ...view, dayIndex: index })}
+                        />
+                    )}
+                    <WeekAlerts editor={editor} />
+                </View>
+                <QueryBoundary queries={editor.queries}>
+                    {shifts.length === 0 ? (
+                        <EmptyWeek editor={editor} />
+                    ) : (
+                        <ScheduleGrid
+                            key={`${editor.scheduleId}/${dayIndex}`}
+                            ref={gridRef}
+                            editor={editor}
+                            today={today}
+                            onlyDayIndex={dayIndex}
+                            dragStore={drag.store}
+                            selectedEmployeeId={selectedEmployeeId}
+                            onPressSlot={handlePressSlot}
+                        />
+                    )}
+                </QueryBoundary>
+            </View>
+            {!isTablet && shifts.length > 0 ? <PeopleTray {...peopleProps} /> : null}
+            <DragPreview drag={drag} />
+        </View>
+    );
+};
+
+export default WeekBoard;
