@@ -1,0 +1,28 @@
+// The browser entry point: the shipped app with stand-ins for the device and the emulators for Firebase.
+import { browserLocalPersistence } from 'firebase/auth';
+import { AppRegistry } from 'react-native';
+import App from '../src/App';
+import { getOrigin, getPorts } from './settings';
+import { backButton } from './standIns/backButton';
+import { biometrics } from './standIns/biometrics';
+import DatePicker from './standIns/DatePicker';
+import { connectToEmulators } from './standIns/emulators';
+import { fileServices } from './standIns/files';
+import { keychain } from './standIns/keychain';
+import { createSso } from './standIns/sso';
+
+const ports = getPorts(window.smenaPortOffset);
+
+const services = {
+    firebase: connectToEmulators(ports, browserLocalPersistence),
+    sso: createSso(getOrigin(ports.identity)),
+    keychain,
+    biometrics,
+    backButton,
+    getDeviceLanguageTags: () => navigator.languages,
+    DatePicker,
+    ...fileServices,
+};
+
+AppRegistry.registerComponent('Smena', () => () => <App services={services} />);
+AppRegistry.runApplication('Smena', { rootTag: document.getElementById('root') });

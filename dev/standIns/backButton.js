@@ -1,0 +1,8 @@
+/** The Escape key stands in for the Android back button. */
+export const backButton = {
+    subscribe: (handlePress) => {
+        const handleKeyDown = (event) => event.key === 'Escape' && handlePress();
+        window.addEventListener('keydown', handleKeyDown, true);
+        return () => window.removeEventListener('keydown', handleKeyDown, true);
+    },
+};
