@@ -108,3 +108,12 @@ export const waitUntilCached = (page, ...texts) =>
         const storedText = JSON.stringify(await page.context().storageState({ indexedDB: true }));
         return texts.every((text) => storedText.includes(text));
     });
+
+/** Opens a Home shortcut, through More when it is not shown directly. */
+export const openShortcut = async (page, name) => {
+    await getButton(page, 'Schedule').waitFor();
+    if (!(await getButton(page, name).isVisible())) {
+        await pressButton(page, 'More');
+    }
+    await pressButton(page, name);
+};
