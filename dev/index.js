@@ -9,6 +9,7 @@ import DatePicker from './standIns/DatePicker';
 import { connectToEmulators } from './standIns/emulators';
 import { fileServices } from './standIns/files';
 import { keychain } from './standIns/keychain';
+import { openUrl } from './standIns/openUrl';
 import { createSso } from './standIns/sso';
 
 const ports = getPorts(window.smenaPortOffset);
@@ -20,6 +21,7 @@ const services = {
     biometrics,
     backButton,
     getDeviceLanguageTags: () => navigator.languages,
+    openUrl,
     DatePicker,
     ...fileServices,
 };

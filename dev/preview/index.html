@@ -24,6 +24,25 @@
             textarea {
                 outline: none;
             }
+            .system-banner {
+                position: fixed;
+                inset: 60px 12px auto;
+                z-index: 20;
+                width: min(360px, 100% - 24px);
+                margin: auto;
+                padding: 10px 14px;
+                border-radius: 14px;
+                background: #303036;
+                color: white;
+                font: 14px/1.35 system-ui;
+                text-align: left;
+            }
+            .system-banner b {
+                display: block;
+            }
+            output.system-banner {
+                pointer-events: none;
+            }
             @font-face {
                 font-family: Feather;
                 src: url(/fonts/Feather.ttf);

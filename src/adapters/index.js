@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { backButton } from './backButton';
 import DatePicker from './DatePicker';
@@ -12,6 +13,7 @@ export const createDeviceServices = (appConfig) => ({
     biometrics,
     backButton,
     getDeviceLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+    openUrl: (url) => Linking.openURL(url),
     DatePicker,
     ...fileServices,
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import AppIcon from '../../components/AppIcon';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import GroupedList from '../../components/GroupedList';
 import IconAction from '../../components/IconAction';
@@ -13,6 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useLocations, useManager } from '../../hooks/useOrganization';
 import { getDeviceDate } from '../../utils/deviceDate';
+import Shortcuts from './Shortcuts';
 
 const HomeScreen = ({ navigation }) => {
     const { t } = useTranslation();
@@ -20,7 +20,6 @@ const HomeScreen = ({ navigation }) => {
     const now = useNow();
     const manager = useManager();
     const locations = useLocations();
-    const shortcuts = useFeatureEntries('shortcuts');
     const sections = useFeatureEntries('homeSections');
     return (
         <ScreenLayout
@@ -43,19 +42,7 @@ const HomeScreen = ({ navigation }) => {
             <GroupedList
                 header={
                     <>
-                        <View className="flex-row rounded-lg border border-border bg-surface">
-                            {shortcuts.map(({ key, icon, labelKey, route }) => (
-                                <Pressable
-                                    key={key}
-                                    role="button"
-                                    onPress={() => navigation.navigate(route)}
-                                    className="flex-1 items-center gap-1 py-2.5 active:opacity-60"
-                                >
-                                    <AppIcon name={icon} size={22} tone="accent" />
-                                    <AppText variant="caption">{t(labelKey)}</AppText>
-                                </Pressable>
-                            ))}
-                        </View>
+                        <Shortcuts />
                         {sections.map(({ key, Component }) => (
                             <Component key={key} />
                         ))}

@@ -1,0 +1,34 @@
+import { getFullName } from '@smena/functions/domain/records';
+import { useTranslation } from 'react-i18next';
+import QueryBoundary from '../../components/QueryBoundary';
+import ScreenLayout from '../../components/ScreenLayout';
+import UnavailableState from '../../components/UnavailableState';
+import { useEmployees } from '../../hooks/useOrganization';
+import EmployeeProfile from './EmployeeProfile';
+import { useProfileMenu } from './useProfileMenu';
+
+/** Route parameters: `employeeId`, and optionally `tabKey`, the key of a `profileTabs` entry. */
+const EmployeeProfileScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { employeeId, tabKey } = route.params;
+    const employees = useEmployees();
+    const employee = employees.byId.get(employeeId);
+    const { menuAction, menuSheets } = useProfileMenu(employee);
+    return (
+        <ScreenLayout
+            title={employee ? getFullName(employee) : t('common.employee')}
+            actions={employee ? [menuAction] : []}
+        >
+            <QueryBoundary queries={[employees]}>
+                {employee ? (
+                    <EmployeeProfile key={tabKey} employee={employee} initialTabKey={tabKey} />
+                ) : (
+                    <UnavailableState />
+                )}
+            </QueryBoundary>
+            {menuSheets}
+        </ScreenLayout>
+    );
+};
+
+export default EmployeeProfileScreen;
