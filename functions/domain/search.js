@@ -6,7 +6,7 @@ const TRANSLITERATIONS = {
 };
 
 /** Spellings that Serbian, Bulgarian and Russian romanisations use for one sound. */
-const DIGRAPHS = { dj: 'd', zh: 'z', ch: 'c', sh: 's', kh: 'h', ts: 'c', x: 'ks', j: 'i', y: 'i' };
+const DIGRAPHS = { dj: 'd', zh: 'z', ch: 'c', shch: 'st', sh: 's', kh: 'h', ts: 'c', x: 'ks', j: 'i', y: 'i' };
 const DIGRAPH_PATTERN = new RegExp(Object.keys(DIGRAPHS).join('|'), 'g');
 
 /** @type {(text: string) => string} Lower-case Latin letters without diacritics, in single-spaced words. */
@@ -19,7 +19,9 @@ export const transliterate = (text) =>
         .replace(/[\s,.–-]+/g, ' ')
         .trim();
 
-const foldDigraphs = (text) => text.replace(DIGRAPH_PATTERN, (digraph) => DIGRAPHS[digraph]);
+/** `Maria`, `Marija` and `Mariya` also differ in a doubled `i`. A Roman numeral keeps its own. */
+const foldDigraphs = (text) =>
+    text.replace(DIGRAPH_PATTERN, (digraph) => DIGRAPHS[digraph]).replace(/ii(?=[aeu])/g, 'i');
 
 /** @type {(text: string) => string} A key that ignores letter case, diacritics, spacing and script. */
 export const foldText = (text) => foldDigraphs(transliterate(text));

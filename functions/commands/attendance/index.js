@@ -1,1 +1,3 @@
-export default {};
+import refreshAttendance from './refreshAttendance.js';
+
+export default { refreshAttendance };

@@ -1,1 +1,3 @@
-export default {};
+import updateEmployee from './updateEmployee.js';
+
+export default { updateEmployee };
