@@ -9,7 +9,9 @@ import DatePicker from './standIns/DatePicker';
 import { connectToEmulators } from './standIns/emulators';
 import { fileServices } from './standIns/files';
 import { keychain } from './standIns/keychain';
+import MapView from './standIns/MapView';
 import { openUrl } from './standIns/openUrl';
+import { pushService } from './standIns/pushService';
 import { createSso } from './standIns/sso';
 
 const ports = getPorts(window.smenaPortOffset);
@@ -22,7 +24,10 @@ const services = {
     backButton,
     getDeviceLanguageTags: () => navigator.languages,
     openUrl,
+    pushService,
     DatePicker,
+    // `/?noMapToken` previews a build that has no Mapbox token.
+    MapView: new URLSearchParams(location.search).has('noMapToken') ? null : MapView,
     ...fileServices,
 };
 

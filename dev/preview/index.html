@@ -35,12 +35,6 @@
                 background: #303036;
                 color: white;
                 font: 14px/1.35 system-ui;
-                text-align: left;
-            }
-            .system-banner b {
-                display: block;
-            }
-            output.system-banner {
                 pointer-events: none;
             }
             @font-face {

@@ -39,4 +39,9 @@ module.exports = (metroMiddleware) =>
         .use('/fonts', express.static('src/assets/fonts'))
         .use('/fonts', express.static(path.join('node_modules', '@react-native-vector-icons', 'feather', 'fonts')))
         .use('/pdfjs', express.static(path.join('node_modules', 'pdfjs-dist')))
+        .use('/atlas', express.static(path.join('node_modules', 'world-atlas')))
+        .use('/standIns', express.static(path.join('dev', 'standIns')))
+        .use('/simulator', async (request, response, next) =>
+            (await import('../simulator/router.js')).default(request, response, next),
+        )
         .use(metroMiddleware);

@@ -9,6 +9,7 @@ import ListItem from '../../components/ListItem';
 import ListSection from '../../components/ListSection';
 import StatusLabel from '../../components/StatusLabel';
 import { useFeatureEntries } from '../../context/FeatureContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useUnits } from '../../hooks/useOrganization';
 import { describePosition } from '../../utils/text';
 import { useManagers } from './useManagers';
@@ -21,6 +22,7 @@ const EmployeeProfile = ({ employee, initialTabKey }) => {
     const [tabKey, setTabKey] = useState(initialTabKey);
     const tab = tabs.find(({ key }) => key === tabKey) ?? tabs[0];
     const manager = useManagers().find(({ id }) => id === employee.managerId);
+    const isNarrow = useIsNarrow();
     const name = getFullName(employee);
     return (
         <>
@@ -28,7 +30,7 @@ const EmployeeProfile = ({ employee, initialTabKey }) => {
                 <View className="px-4">
                     <ListSection>
                         <ListItem
-                            leading={<InitialsAvatar name={name} photoUrl={employee.photoUrl} />}
+                            leading={isNarrow ? null : <InitialsAvatar name={name} photoUrl={employee.photoUrl} />}
                             title={describePosition(employee, unitsById)}
                             subtitle={manager ? t('team.reportsTo', { name: manager.employeeName }) : null}
                             actions={<ContactActions hasMessageButton name={name} phone={employee.phone} />}
@@ -40,12 +42,12 @@ const EmployeeProfile = ({ employee, initialTabKey }) => {
                 <FilterPills
                     label={t('team.profileSections')}
                     options={tabs.map(({ key, labelKey }) => ({ value: key, label: t(labelKey) }))}
-                    value={tab?.key}
+                    value={tab.key}
                     onChange={setTabKey}
                 />
             </View>
             <View className="flex-1">
-                {tab ? <tab.Component key={`${employee.id}/${tab.key}`} employee={employee} /> : null}
+                <tab.Component key={`${employee.id}/${tab.key}`} employee={employee} />
             </View>
         </>
     );

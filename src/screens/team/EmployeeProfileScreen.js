@@ -13,7 +13,7 @@ const EmployeeProfileScreen = ({ route }) => {
     const { employeeId, tabKey } = route.params;
     const employees = useEmployees();
     const employee = employees.byId.get(employeeId);
-    const { menuAction, menuSheets } = useProfileMenu(employee);
+    const { menuAction, menuSheet } = useProfileMenu(employee);
     return (
         <ScreenLayout
             title={employee ? getFullName(employee) : t('common.employee')}
@@ -26,7 +26,7 @@ const EmployeeProfileScreen = ({ route }) => {
                     <UnavailableState />
                 )}
             </QueryBoundary>
-            {menuSheets}
+            {menuSheet}
         </ScreenLayout>
     );
 };

@@ -15,7 +15,7 @@ import TeamList from './TeamList';
 import { useProfileMenu } from './useProfileMenu';
 
 const ProfilePane = ({ employee }) => {
-    const { menuAction, menuSheets } = useProfileMenu(employee);
+    const { menuAction, menuSheet } = useProfileMenu(employee);
     return (
         <>
             <View className="w-full max-w-[720px] flex-row items-center self-center pl-5 pr-3 pt-3">
@@ -25,7 +25,7 @@ const ProfilePane = ({ employee }) => {
                 <IconAction {...menuAction} />
             </View>
             <EmployeeProfile employee={employee} />
-            {menuSheets}
+            {menuSheet}
         </>
     );
 };
