@@ -8,6 +8,9 @@ import { managerSchema, parseRecords } from '../domain/records.js';
 const MAX_QUERY_UNIT_COUNT = 30;
 
 const listResponsibleManagers = async ({ db, reader }, { unitPath, employeeId }) => {
+    if (!unitPath?.length) {
+        return [];
+    }
     const query = db
         .collection('managers')
         .where('unitIds', 'array-contains-any', unitPath.slice(0, MAX_QUERY_UNIT_COUNT));

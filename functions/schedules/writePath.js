@@ -80,14 +80,18 @@ const encodeShift = (schedule, shift) => ({
  *
  * @param {import('../commands/executeCommand.js').CommandContext} context
  * @param {ScheduleEdit[]} edits
- * @param {{notifiedEmployeeIds?: string[]}} [options] People to whom the caller sends its own push.
+ * @param {object} [options]
+ * @param {string[]} [options.notifiedEmployeeIds] People to whom the caller sends its own push.
+ * @param {boolean} [options.checksDrafts] Also refuses a blocking conflict that is added to a draft.
  * @returns {Promise<void>}
  */
-export const commitScheduleEdits = async (context, edits, { notifiedEmployeeIds = [] } = {}) => {
+export const commitScheduleEdits = async (context, edits, { notifiedEmployeeIds = [], checksDrafts = false } = {}) => {
     for (const edit of edits) {
         const { schedule, changes } = edit;
-        if (schedule.isPublished && changes.length > 0) {
+        if ((schedule.isPublished || checksDrafts) && changes.length > 0) {
             assertNoBlockingConflicts(schedule, await findEditConflicts(context, edit, edits));
+        }
+        if (schedule.isPublished && changes.length > 0) {
             const employeeIds = listAffectedEmployeeIds(changes).filter((id) => !notifiedEmployeeIds.includes(id));
             await announceSchedule(context, schedule, 'changed', employeeIds);
         }

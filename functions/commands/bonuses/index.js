@@ -1,1 +1,4 @@
-export default {};
+import createBonus from './createBonus.js';
+import decideBonuses from './decideBonuses.js';
+
+export default { createBonus, decideBonuses };

@@ -1,1 +1,17 @@
-export default {};
+import listAuditEvents from '../activity/listAuditEvents.js';
+import assignOpenShift from './assignOpenShift.js';
+import closeApplications from './closeApplications.js';
+import coverShift from './coverShift.js';
+import decideSwapRequest from './decideSwapRequest.js';
+import previewSwap from './previewSwap.js';
+import rankApplicants from './rankApplicants.js';
+
+export default {
+    assignOpenShift,
+    closeApplications,
+    coverShift,
+    decideSwapRequest,
+    listAuditEvents,
+    previewSwap,
+    rankApplicants,
+};

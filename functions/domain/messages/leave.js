@@ -1,1 +1,60 @@
-export default {};
+const DATES = '{{dates, dateRange}}';
+const DATES_WITH_COMMENT = `${DATES} · {{comment}}`;
+
+export default {
+    en: {
+        requested: { title: '{{employeeName}} asks for leave', body: DATES },
+        withdrawn: { title: '{{employeeName}} withdrew a leave request', body: DATES },
+        submitted: { title: 'Leave was requested for you', body: DATES },
+        recorded: { title: 'Your sick leave is recorded', body: DATES },
+        approved: { title: 'Your leave is approved', body: DATES },
+        approvedWithComment: { title: 'Your leave is approved', body: DATES_WITH_COMMENT },
+        rejected: { title: 'Your leave request was rejected', body: DATES },
+        rejectedWithComment: { title: 'Your leave request was rejected', body: DATES_WITH_COMMENT },
+        cancelled: { title: 'Your leave was cancelled', body: DATES },
+    },
+    sr: {
+        requested: { title: '{{employeeName}} traži odsustvo', body: DATES },
+        withdrawn: { title: '{{employeeName}} povlači zahtev za odsustvo', body: DATES },
+        submitted: { title: 'Za vas je podnet zahtev za odsustvo', body: DATES },
+        recorded: { title: 'Vaše bolovanje je evidentirano', body: DATES },
+        approved: { title: 'Vaše odsustvo je odobreno', body: DATES },
+        approvedWithComment: { title: 'Vaše odsustvo je odobreno', body: DATES_WITH_COMMENT },
+        rejected: { title: 'Vaš zahtev za odsustvo je odbijen', body: DATES },
+        rejectedWithComment: { title: 'Vaš zahtev za odsustvo je odbijen', body: DATES_WITH_COMMENT },
+        cancelled: { title: 'Vaše odsustvo je otkazano', body: DATES },
+    },
+    'sr-ME': {
+        requested: { title: '{{employeeName}} traži odsustvo', body: DATES },
+        withdrawn: { title: '{{employeeName}} povlači zahtjev za odsustvo', body: DATES },
+        submitted: { title: 'Za vas je podnijet zahtjev za odsustvo', body: DATES },
+        recorded: { title: 'Vaše bolovanje je evidentirano', body: DATES },
+        approved: { title: 'Vaše odsustvo je odobreno', body: DATES },
+        approvedWithComment: { title: 'Vaše odsustvo je odobreno', body: DATES_WITH_COMMENT },
+        rejected: { title: 'Vaš zahtjev za odsustvo je odbijen', body: DATES },
+        rejectedWithComment: { title: 'Vaš zahtjev za odsustvo je odbijen', body: DATES_WITH_COMMENT },
+        cancelled: { title: 'Vaše odsustvo je otkazano', body: DATES },
+    },
+    bg: {
+        requested: { title: '{{employeeName}} иска отпуск', body: DATES },
+        withdrawn: { title: '{{employeeName}} оттегли заявка за отпуск', body: DATES },
+        submitted: { title: 'Подадена е заявка за отпуск от ваше име', body: DATES },
+        recorded: { title: 'Болничният ви е отразен', body: DATES },
+        approved: { title: 'Отпускът ви е одобрен', body: DATES },
+        approvedWithComment: { title: 'Отпускът ви е одобрен', body: DATES_WITH_COMMENT },
+        rejected: { title: 'Заявката ви за отпуск е отхвърлена', body: DATES },
+        rejectedWithComment: { title: 'Заявката ви за отпуск е отхвърлена', body: DATES_WITH_COMMENT },
+        cancelled: { title: 'Отпускът ви е отменен', body: DATES },
+    },
+    ru: {
+        requested: { title: '{{employeeName}} просит отпуск', body: DATES },
+        withdrawn: { title: '{{employeeName}} отзывает заявку на отпуск', body: DATES },
+        submitted: { title: 'За вас подана заявка на отпуск', body: DATES },
+        recorded: { title: 'Ваш больничный оформлен', body: DATES },
+        approved: { title: 'Ваш отпуск одобрен', body: DATES },
+        approvedWithComment: { title: 'Ваш отпуск одобрен', body: DATES_WITH_COMMENT },
+        rejected: { title: 'Ваша заявка на отпуск отклонена', body: DATES },
+        rejectedWithComment: { title: 'Ваша заявка на отпуск отклонена', body: DATES_WITH_COMMENT },
+        cancelled: { title: 'Ваш отпуск отменён', body: DATES },
+    },
+};

@@ -1,0 +1,80 @@
+// Reactions to what the company backend writes. Each can run more than once for one change.
+import { deriveId, runUnitOfWork } from '../database/unitOfWork.js';
+import { LEAVE_WITHDRAWAL_EVENT } from '../domain/auditEvents.js';
+import { leaveRequestSchema } from '../domain/leave.js';
+import { deriveFromEmployee } from '../scope/derivedFields.js';
+import { chargeBalances, getRefund } from './leaveBalances.js';
+import { buildLeaveAudit } from './leaveRequests.js';
+import { announceRequest, buildLeaveMessage } from './messages.js';
+
+const isAwaitingDecision = (record) => record?.status === 'pending' && record.unitPath?.length > 0;
+
+/**
+ * Notifies managers when a pending request becomes visible to them, which is once it has a `unitPath`.
+ *
+ * @type {(change: object, schema: import('zod').ZodType, buildMessage: Function) => Promise<void>}
+ */
+export const announceArrival = async ({ db, before, after, now }, schema, buildMessage) => {
+    const request = schema.safeParse(after).data;
+    if (isAwaitingDecision(request) && !isAwaitingDecision(schema.safeParse(before).data)) {
+        const manager = { id: after.submittedBy ?? after.requestedBy };
+        await runUnitOfWork(db, async (unitOfWork) =>
+            announceRequest(
+                { ...unitOfWork, manager, now },
+                request,
+                await buildMessage(request, 'requested', unitOfWork.reader),
+            ),
+        );
+    }
+};
+
+const refundWithdrawnLeave = async (context, request) => {
+    const { writes, now } = context;
+    await chargeBalances(context, request.employeeId, getRefund(request));
+    writes.update(`leaveRequests/${request.id}`, { refundedAt: new Date(now) });
+    writes.set(`auditEvents/${deriveId(LEAVE_WITHDRAWAL_EVENT, request.id, request.decidedAt)}`, {
+        ...buildLeaveAudit(request, { daysByYear: request.daysByYear }),
+        unitPath: request.unitPath,
+        employeeName: request.employeeName,
+        command: LEAVE_WITHDRAWAL_EVENT,
+        createdAt: new Date(now),
+    });
+};
+
+/** @type {(change: object) => Promise<void>} Refunds leave that is no longer approved, and announces a withdrawal. */
+export const handleLeaveWithdrawal = async ({ db, id, before, after, now }) => {
+    const isExternalChange =
+        before && after && before.status !== after.status && before.cancelledAt === after.cancelledAt;
+    const wasApproved = before?.status === 'approved';
+    const isWithdrawn = after?.status === 'cancelled' && (wasApproved || before?.status === 'pending');
+    if (!isExternalChange || !(wasApproved || isWithdrawn)) {
+        return;
+    }
+    await runUnitOfWork(db, async (unitOfWork) => {
+        const context = { ...unitOfWork, now };
+        const record = leaveRequestSchema.safeParse(await context.reader.get('leaveRequests', id)).data;
+        if (!record || record.status === 'approved') {
+            return;
+        }
+        const request = { ...record, ...(await deriveFromEmployee(context.reader, record)) };
+        if (wasApproved && !request.refundedAt) {
+            await refundWithdrawnLeave(context, request);
+        }
+        if (isWithdrawn && request.unitPath) {
+            await announceRequest(context, request, buildLeaveMessage(request, 'withdrawn'));
+        }
+    });
+};
+
+const lacksHistoryTime = (bonus) => ['approved', 'rejected'].includes(bonus?.status) && !bonus.recordedAt;
+
+/** @type {(change: object) => Promise<void>} History is ordered by `recordedAt`, which a bonus decided elsewhere lacks. */
+export const recordBonusOutcome = async ({ db, id, after, now }) => {
+    if (lacksHistoryTime(after)) {
+        await runUnitOfWork(db, async ({ reader, writes }) => {
+            if (lacksHistoryTime(await reader.get('bonuses', id))) {
+                writes.update(`bonuses/${id}`, { recordedAt: new Date(now) });
+            }
+        });
+    }
+};
