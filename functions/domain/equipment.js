@@ -1,3 +1,4 @@
+import { inRange } from 'es-toolkit/math';
 import { z } from 'zod';
 import { scopedRecordSchema } from './records.js';
 import { commentSchema, idSchema, withDefault } from './schemas.js';
@@ -30,7 +31,7 @@ export const serialSchema = z
     .string()
     .trim()
     .max(MAX_SERIAL_LENGTH)
-    .refine((serial) => getSerialKey(serial) !== '');
+    .refine((serial) => inRange(getSerialKey(serial).length, 1, MAX_SERIAL_LENGTH + 1));
 
 export const conditionSchema = commentSchema.min(1);
 

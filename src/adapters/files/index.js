@@ -1,1 +1,14 @@
-export const fileServices = {};
+import { callFunction } from '../../services/command.service';
+import { createMediaStore } from '../../services/mediaStore.service';
+import { camera } from './camera';
+import { fileDialogs } from './fileDialogs';
+import { fileSystem } from './fileSystem';
+import PdfView from './PdfView';
+
+export const fileServices = {
+    camera,
+    fileDialogs,
+    fileSystem,
+    mediaStore: createMediaStore({ fileSystem, callFunction }),
+    PdfView,
+};
