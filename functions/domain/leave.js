@@ -8,6 +8,8 @@ import { commentSchema, dateSchema, idSchema, withDefault } from './schemas.js';
 import { countDaysBetween, getIsoWeekday, getLocalDate, listDates } from './time.js';
 
 export const LEAVE_TYPES = ['annual', 'sick', 'unpaid', 'other'];
+/** The statuses of leave that is, or may become, an absence. */
+export const ABSENCE_STATUSES = ['approved', 'pending'];
 export const HALF_DAY = 0.5;
 
 /** @typedef {{start: string, end: string}} DateRange Inclusive. */

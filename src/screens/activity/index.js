@@ -1,1 +1,10 @@
-export default {};
+import ActivityScreen from './ActivityScreen';
+
+const LINKS = [{ key: 'activity', order: 90, icon: 'activity', labelKey: 'activity.title', route: 'Activity' }];
+
+export default {
+    screens: { Activity: ActivityScreen },
+    shortcuts: LINKS,
+    profileActions: LINKS,
+    scheduleActions: LINKS,
+};

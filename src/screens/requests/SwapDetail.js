@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import DecisionAlert from '../../components/DecisionAlert';
+import DecisionButtons from '../../components/DecisionButtons';
+import InlineAlert from '../../components/InlineAlert';
+import QueryBoundary from '../../components/QueryBoundary';
+import ScreenFooter from '../../components/ScreenFooter';
+import ScrollContent from '../../components/ScrollContent';
+import SectionBoundary from '../../components/SectionBoundary';
+import { useCommandQuery } from '../../hooks/useCommandQuery';
+import { useListedRecord } from '../../hooks/useListedRecord';
+import { decideSwapRequest, getSwapPreviewQuery, getSwapQuery } from '../../services/shiftRequest.service';
+import SwapSide from './SwapSide';
+import { useScheduleVersion } from './useScheduleVersion';
+
+const describeRefusal = (t, { problem, conflicts }) => {
+    if (problem) {
+        return t(`requests.problems.${problem}`);
+    }
+    return conflicts.some(({ isBlocking }) => isBlocking) ? t('requests.swap.conflict') : null;
+};
+
+const LoadedDetail = ({ swap }) => {
+    const { t } = useTranslation();
+    const isPending = swap.status === 'pending';
+    const revision = [useScheduleVersion(swap.fromShift), useScheduleVersion(swap.toShift)].join();
+    const preview = useCommandQuery(isPending ? getSwapPreviewQuery(swap.id) : null, revision);
+    const { fromShift, toShift } = preview.data ?? swap;
+    const conflicts = preview.data?.problem === null ? preview.data.conflicts : null;
+    const refusalText = preview.data && describeRefusal(t, preview.data);
+    const submitDecision = (decision) =>
+        decideSwapRequest(swap.id, decision).catch((error) => {
+            preview.retry();
+            throw error;
+        });
+    return (
+        <>
+            <ScrollContent>
+                <DecisionAlert request={swap} />
+                {refusalText ? <InlineAlert message={`${t('requests.swap.blocked')} ${refusalText}`} /> : null}
+                <SwapSide
+                    employeeId={swap.fromEmployeeId}
+                    name={swap.fromEmployeeName}
+                    givenShift={fromShift}
+                    takenShift={toShift}
+                    conflicts={conflicts}
+                />
+                <SwapSide
+                    employeeId={swap.toEmployeeId}
+                    name={swap.toEmployeeName}
+                    givenShift={toShift}
+                    takenShift={fromShift}
+                    conflicts={conflicts}
+                />
+                {isPending ? <SectionBoundary title={t('schedule.check.title')} query={preview} /> : null}
+            </ScrollContent>
+            {isPending ? (
+                <ScreenFooter>
+                    <DecisionButtons canApprove={Boolean(preview.data && !refusalText)} onDecide={submitDecision} />
+                </ScreenFooter>
+            ) : null}
+        </>
+    );
+};
+
+/** Both sides of a swap, with the conflicts that approving it would cause. */
+const SwapDetail = ({ id, listedRecord }) => {
+    const query = useListedRecord(getSwapQuery(id), listedRecord);
+    return <QueryBoundary queries={[query]}>{() => <LoadedDetail swap={query.data} />}</QueryBoundary>;
+};
+
+export default SwapDetail;

@@ -1,0 +1,24 @@
+import { auditEventSchema } from '@smena/functions/domain/auditEvents';
+import { z } from 'zod';
+import { executeCommand } from './command.service';
+
+/** @typedef {{employeeId?: string, scheduleId?: string}} ActivityFilter */
+
+const pageSchema = z.object({ events: z.array(auditEventSchema), nextCursor: z.looseObject({}).nullable() });
+
+export const ACTIVITY_QUERY = {
+    collection: 'auditEvents',
+    isScoped: true,
+    orderBy: [['createdAt', 'desc']],
+    schema: auditEventSchema,
+};
+
+/** @type {(filter: ActivityFilter) => import('../hooks/useCommandQuery').CommandSpec} The first page. */
+export const getFilteredActivityQuery = (filter) => ({
+    name: 'listAuditEvents',
+    payload: filter,
+    cacheSchema: pageSchema,
+});
+
+/** @type {(filter: ActivityFilter, cursor: object) => Promise<{events: object[], nextCursor: ?object}>} */
+export const fetchActivityPage = (filter, cursor) => executeCommand('listAuditEvents', { ...filter, cursor });
