@@ -1,9 +1,9 @@
-import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { bg } from 'date-fns/locale/bg';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ru } from 'date-fns/locale/ru';
 import { srLatn } from 'date-fns/locale/sr-Latn';
+import { parseISO } from 'date-fns/parseISO';
 import { getLocalDate, getLocalTime } from './time.js';
 
 const overrideDayNames = (locale, getDayName) => ({ ...locale, localize: { ...locale.localize, day: getDayName } });
@@ -45,7 +45,7 @@ const DATE_PATTERNS = {
 /** @type {(date: string, style: keyof DATE_PATTERNS, locale: string) => string} Starts with a capital letter. */
 export const formatDate = (date, style, locale) => {
     const formats = LOCALE_FORMATS[locale];
-    const text = format(new UTCDate(date), DATE_PATTERNS[style](formats), { locale: formats.dateLocale });
+    const text = format(parseISO(date), DATE_PATTERNS[style](formats), { locale: formats.dateLocale });
     return text[0].toUpperCase() + text.slice(1);
 };
 

@@ -1,11 +1,11 @@
 // An instant is a number of epoch milliseconds. A date is a `YYYY-MM-DD` string, and a time is `HH:mm`.
-import { TZDate } from '@date-fns/tz';
-import { UTCDate } from '@date-fns/utc';
+import { tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 export const MINUTE_MS = 60_000;
@@ -15,39 +15,48 @@ export const DAY_MS = 24 * HOUR_MS;
 const toDateString = (date) => lightFormat(date, 'yyyy-MM-dd');
 
 /** @type {(date: string, dayCount: number) => string} */
-export const addDaysToDate = (date, dayCount) => toDateString(addDays(new UTCDate(date), dayCount));
+export const addDaysToDate = (date, dayCount) => toDateString(addDays(parseISO(date), dayCount));
 
 /** @type {(date: string, monthCount: number) => string} */
-export const addMonthsToDate = (date, monthCount) => toDateString(addMonths(new UTCDate(date), monthCount));
+export const addMonthsToDate = (date, monthCount) => toDateString(addMonths(parseISO(date), monthCount));
 
 /** @type {(date: string) => string} The first day of the month that contains `date`. */
 export const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
 
 /** @type {(startDate: string, endDate: string) => number} Negative when endDate is earlier. */
 export const countDaysBetween = (startDate, endDate) =>
-    differenceInCalendarDays(new UTCDate(endDate), new UTCDate(startDate));
+    differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 
 /** @type {(date: string) => number} 1 (Monday) to 7 (Sunday). */
-export const getIsoWeekday = (date) => getISODay(new UTCDate(date));
+export const getIsoWeekday = (date) => getISODay(parseISO(date));
 
 /** @type {(date: string) => string} The Monday of the week that contains `date`. */
-export const getWeekStart = (date) => toDateString(startOfISOWeek(new UTCDate(date)));
+export const getWeekStart = (date) => toDateString(startOfISOWeek(parseISO(date)));
 
 /** @type {(startDate: string, dayCount: number) => string[]} */
 export const listDates = (startDate, dayCount) =>
     Array.from({ length: dayCount }, (_, index) => addDaysToDate(startDate, index));
 
-/** @type {(instant: number, timeZone: string) => string} */
-export const getLocalDate = (instant, timeZone) => toDateString(new TZDate(instant, timeZone));
+const getOffsetMs = (instant, timeZone) => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+
+const toLocalIsoString = (instant, timeZone) => new Date(instant + getOffsetMs(instant, timeZone)).toISOString();
 
 /** @type {(instant: number, timeZone: string) => string} */
-export const getLocalTime = (instant, timeZone) => lightFormat(new TZDate(instant, timeZone), 'HH:mm');
+export const getLocalDate = (instant, timeZone) => toLocalIsoString(instant, timeZone).slice(0, 10);
 
-/** @type {(date: string, time: string, timeZone: string) => number} The instant of a wall-clock time. */
+/** @type {(instant: number, timeZone: string) => string} */
+export const getLocalTime = (instant, timeZone) => toLocalIsoString(instant, timeZone).slice(11, 16);
+
+/**
+ * Returns the instant of a wall-clock time. Around a clock change, a repeated time is its first occurrence and a
+ * skipped time moves forward, whatever the device's own zone.
+ *
+ * @type {(date: string, time: string, timeZone: string) => number}
+ */
 export const toInstant = (date, time, timeZone) => {
-    const [year, month, day] = date.split('-').map(Number);
-    const [hours, minutes] = time.split(':').map(Number);
-    return new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime();
+    const wallClock = Date.parse(`${date}T${time}:00Z`);
+    const candidates = [-DAY_MS, DAY_MS].map((distance) => wallClock - getOffsetMs(wallClock + distance, timeZone));
+    return candidates.find((instant) => instant + getOffsetMs(instant, timeZone) === wallClock) ?? candidates[0];
 };
 
 /**

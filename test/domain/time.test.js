@@ -1,10 +1,15 @@
 import { formatDate, formatDateRange, formatInterval } from '../../functions/domain/formatting.js';
-import { addDaysToDate, getWeekStart, HOUR_MS, parseTime, toInterval } from '../../functions/domain/time.js';
+import { addDaysToDate, getWeekStart, HOUR_MS, parseTime, toInstant, toInterval } from '../../functions/domain/time.js';
 
 test('a night shift across the autumn clock change lasts 9 hours', () => {
     const interval = toInterval('2027-10-30', '22:00', '06:00', 'Europe/Belgrade');
     expect((interval.end - interval.start) / HOUR_MS).toBe(9);
     expect(formatInterval(interval, 'Europe/Belgrade', 'en')).toBe('Sat 30 Oct, 22:00–06:00');
+});
+
+test('a repeated wall-clock time is its first occurrence, and a skipped one moves forward', () => {
+    expect(toInstant('2027-10-31', '02:30', 'Europe/Belgrade')).toBe(Date.parse('2027-10-31T02:30+02:00'));
+    expect(toInstant('2027-03-28', '02:30', 'Europe/Belgrade')).toBe(Date.parse('2027-03-28T03:30+02:00'));
 });
 
 test('weeks advance across a year with 53 weeks', () => {
