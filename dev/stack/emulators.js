@@ -66,6 +66,8 @@ export const runWithoutTriggers = async (work) => {
 export const warmFunctions = async () => {
     const request = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: '{"data":{}}' };
     await Promise.all(
-        ['exchangeIdToken', 'executeCommand', 'suggestShifts'].map((name) => fetch(getFunctionUrl(name), request)),
+        ['exchangeIdToken', 'executeCommand', 'suggestShifts', 'uploadMedia', 'downloadMedia'].map((name) =>
+            fetch(getFunctionUrl(name), request),
+        ),
     );
 };

@@ -1,3 +1,4 @@
+import listAuditEvents from './activity/listAuditEvents.js';
 import attendance from './attendance/index.js';
 import bonuses from './bonuses/index.js';
 import documents from './documents/index.js';
@@ -10,6 +11,7 @@ import timesheets from './timesheets/index.js';
 
 /** @type {Record<string, import('./executeCommand.js').Command>} */
 export const COMMANDS = {
+    listAuditEvents,
     ...attendance,
     ...bonuses,
     ...documents,

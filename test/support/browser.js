@@ -70,7 +70,7 @@ export const restartApp = async (page) => {
 /** Airplane mode. The app's own files stay available, as they are on a phone. */
 export const setOffline = async (page, isOffline) => {
     const context = page.context();
-    await context.unroute(`${APP_ORIGIN}/**`);
+    await context.unrouteAll({ behavior: 'wait' });
     if (isOffline) {
         // Chromium treats an intercepted page as remote, and asks before it may call the emulators.
         await context.grantPermissions(['local-network-access']);

@@ -2,6 +2,7 @@
 import { mapValues } from 'es-toolkit/object';
 import { createInstance } from 'i18next';
 import { DEFAULT_LOCALE, formatDate, formatDateRange, formatInterval, formatNumber, LOCALES } from '../formatting.js';
+import { formatAmount } from '../money.js';
 import attendance from './attendance.js';
 import bonuses from './bonuses.js';
 import documents from './documents.js';
@@ -13,7 +14,7 @@ export const MESSAGE_CATALOGS = { attendance, bonuses, documents, leave, request
 
 /**
  * Creates an i18next instance whose keys are `<catalog>.<key>`. It adds the formats `date` (a date), `dateRange`
- * (`{start, end}` dates), `interval` (`{start, end, timeZone}` instants) and `number`.
+ * (`{start, end}` dates), `interval` (`{start, end, timeZone}` instants), `amount` and `number`.
  *
  * @type {(catalogs: Record<string, Record<string, object>>) => import('i18next').i18n}
  */
@@ -32,6 +33,7 @@ export const createTranslator = (catalogs) => {
     formatter.add('date', (date, locale) => formatDate(date, 'dayMonth', locale));
     formatter.add('dateRange', ({ start, end }, locale) => formatDateRange(start, end, 'dayMonth', locale));
     formatter.add('interval', (interval, locale) => formatInterval(interval, interval.timeZone, locale));
+    formatter.add('amount', (amount, locale) => formatAmount(amount, locale));
     formatter.add('number', (value, locale) => formatNumber(value, locale));
     return translator;
 };
