@@ -8,6 +8,7 @@ import { FUNCTIONS_REGION } from './domain/region.js';
 import createMediaFunctions from './media/index.js';
 import { exchangeIdToken } from './signIn/exchangeIdToken.js';
 import { createEntraProvider, createGoogleProvider } from './signIn/providers.js';
+import { suggestShifts } from './suggestions/suggestShifts.js';
 import createAttendanceTriggers from './triggers/attendance.js';
 import createDecisionTriggers from './triggers/decisions.js';
 import createDocumentTriggers from './triggers/documents.js';
@@ -30,6 +31,10 @@ export const createFunctions = (config) => {
         ),
         executeCommand: createCallable({ memory: '1GiB', concurrency: 20, timeoutSeconds: 120 }, (request) =>
             executeCommand(db, request),
+        ),
+        // The optimiser occupies a core for about a second, so an instance serves one request at a time.
+        suggestShifts: createCallable({ memory: '2GiB', concurrency: 1, timeoutSeconds: 30 }, (request) =>
+            suggestShifts(db, request),
         ),
         ...createMediaFunctions(dependencies),
         background: {

@@ -32,17 +32,15 @@ const requestLeave = async ({ db, now }) => {
     const start = addDaysToDate(getWeekStart(getLocalDate(now, SITE.timezone)), 7 * randomInt(2, 10));
     const days = randomInt(1, 6);
     const end = addDaysToDate(start, days - 1);
-    await db
-        .collection('leaveRequests')
-        .add({
-            employeeId: employee.id,
-            type: 'annual',
-            start,
-            end,
-            days,
-            status: 'pending',
-            submittedBy: employee.id,
-        });
+    await db.collection('leaveRequests').add({
+        employeeId: employee.id,
+        type: 'annual',
+        start,
+        end,
+        days,
+        status: 'pending',
+        submittedBy: employee.id,
+    });
     return `${getFullName(employee)} asked for leave from ${start} to ${end}.`;
 };
 

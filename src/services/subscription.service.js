@@ -166,6 +166,21 @@ export const getSubscription = (spec) => {
     return subscriptions.get(key);
 };
 
+/** @type {(spec: import('./listener.service').QuerySpec) => Promise<*>} The query's next result from the server. */
+export const readLiveData = (spec) =>
+    new Promise((resolve, reject) => {
+        const { subscribe, getState } = getSubscription(spec);
+        const checkState = () => {
+            const { data, isLive, error } = getState();
+            if (isLive || error) {
+                unsubscribe();
+                return isLive ? resolve(data) : reject(new Error(`query on ${spec.collection} ${error}`));
+            }
+        };
+        const unsubscribe = subscribe(checkState);
+        checkState();
+    });
+
 /** @type {() => void} Closes every listener and drops its data from memory. */
 export const closeSubscriptions = () => {
     subscriptions.forEach((subscription) => subscription.dispose());

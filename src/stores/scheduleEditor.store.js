@@ -81,12 +81,17 @@ const waitForEdits = (scheduleId, isSettled) =>
                 (edits.error ? reject : resolve)(edits.error);
             }
         };
+        updateEdits(scheduleId, { error: null });
         const unsubscribe = useScheduleEditorStore.subscribe(checkEdits);
         checkEdits();
     });
 
+/** @type {(scheduleId: string, isPublished: boolean) => Promise<void>} Waits until nothing is left to save automatically. */
+export const waitForAutosave = (scheduleId, isPublished) =>
+    waitForEdits(scheduleId, (edits) => (isPublished ? !edits.request : !hasUnsavedEdits(edits)));
+
 /** @type {(scheduleId: string) => Promise<void>} Sends the pending edits, also of a published week, and waits for the result. */
 export const flushEdits = (scheduleId) => {
-    updateEdits(scheduleId, { isPublishRequested: getEdits(scheduleId).changes.length > 0, error: null });
+    updateEdits(scheduleId, { isPublishRequested: getEdits(scheduleId).changes.length > 0 });
     return waitForEdits(scheduleId, ({ isPublishRequested, request }) => !isPublishRequested && !request);
 };

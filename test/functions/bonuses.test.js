@@ -91,16 +91,14 @@ test('createBonus names the invalid field', async () => {
 });
 
 test("a manager's own bonus is announced to their superior, and one decided elsewhere enters the history", async () => {
-    const reference = await db
-        .collection('bonuses')
-        .add({
-            employeeId: employees.marko.id,
-            amount: 40,
-            currency: 'EUR',
-            reason: 'Audit',
-            status: 'pending',
-            requestedBy: 'payroll',
-        });
+    const reference = await db.collection('bonuses').add({
+        employeeId: employees.marko.id,
+        amount: 40,
+        currency: 'EUR',
+        reason: 'Audit',
+        status: 'pending',
+        requestedBy: 'payroll',
+    });
     await waitUntil(
         async () =>
             (await listRecords(`managers/${managers.regional.id}/notifications`, { targetId: reference.id })).length ===

@@ -1,9 +1,12 @@
+import { isSuggestible } from '@smena/functions/domain/suggestions/problem';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import ButtonRow from '../../components/ButtonRow';
 import CountBadge from '../../components/CountBadge';
 import CheckSheet from './sheets/CheckSheet';
+import { useSuggesting } from './suggestions/useSuggesting';
 import { usePublishing } from './usePublishing';
+import { isFlaggedConflict } from './useScheduleEditor';
 
 const WeekActions = ({ editor }) => {
     const { t } = useTranslation();
@@ -13,10 +16,22 @@ const WeekActions = ({ editor }) => {
         editor.openSheet(CheckSheet, { isPublishBlocked });
     };
     const publishWeek = usePublishing(editor, () => openCheck(true));
-    const blockingCount = conflicts.filter(({ isBlocking }) => isBlocking).length;
-    const badgeCount = blockingCount || conflicts.filter(({ type }) => type !== 'unassigned_shift').length;
+    const suggestShifts = useSuggesting(editor);
+    const countedConflicts = conflicts.filter(isFlaggedConflict);
+    const blockingCount = countedConflicts.filter(({ isBlocking }) => isBlocking).length;
+    const badgeCount = blockingCount || countedConflicts.length;
     return (
         <ButtonRow>
+            {shifts.length === 0 || shifts.some((shift) => isSuggestible(shift, Date.now())) ? (
+                <ActionButton
+                    variant="secondary"
+                    icon="zap"
+                    iconTone="purple"
+                    label={t('suggestions.action')}
+                    isDisabled={!isEditable}
+                    onPress={suggestShifts}
+                />
+            ) : null}
             <ActionButton
                 variant="secondary"
                 label={t('schedule.check.action')}

@@ -1,9 +1,7 @@
 import { getIsoWeekday, getLocalDate } from '@smena/functions/domain/time';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QueryBoundary from '../../components/QueryBoundary';
-import SegmentedControl from '../../components/SegmentedControl';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useNow } from '../../hooks/useNow';
 import { useStableCallback } from '../../hooks/useStableCallback';
@@ -15,14 +13,13 @@ import PeopleSidebar from './people/PeopleSidebar';
 import PeopleTray from './people/PeopleTray';
 import { useDragAssignment } from './people/useDragAssignment';
 import SlotSheet from './sheets/SlotSheet';
+import SuggestionBanner from './suggestions/SuggestionBanner';
+import ViewModeSwitch from './ViewModeSwitch';
 import WeekAlerts from './WeekAlerts';
 import WeekSelector from './WeekSelector';
 
-const VIEW_MODES = ['week', 'day'];
-
 /** The grid with its toolbar and people. While a person is selected, tapping an empty slot assigns them. */
 const WeekBoard = ({ editor, toolbarActions }) => {
-    const { t } = useTranslation();
     const isTablet = useIsTablet();
     const { week, shifts, isEditable, focus } = editor;
     const today = getLocalDate(useNow(), week.timeZone);
@@ -55,12 +52,7 @@ const WeekBoard = ({ editor, toolbarActions }) => {
                             <WeekSelector editor={editor} />
                         </View>
                         {toolbarActions ?? (
-                            <SegmentedControl
-                                label={t('schedule.view')}
-                                options={VIEW_MODES.map((value) => ({ value, label: t(`schedule.views.${value}`) }))}
-                                value={view.mode}
-                                onChange={(mode) => setView({ ...view, mode })}
-                            />
+                            <ViewModeSwitch mode={view.mode} onChange={(mode) => setView({ ...view, mode })} />
                         )}
                     </View>
                     {dayIndex === null ? null : (
@@ -71,6 +63,7 @@ const WeekBoard = ({ editor, toolbarActions }) => {
                         />
                     )}
                     <WeekAlerts editor={editor} />
+                    <SuggestionBanner editor={editor} />
                 </View>
                 <QueryBoundary queries={editor.queries}>
                     {shifts.length === 0 ? (

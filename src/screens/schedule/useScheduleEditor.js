@@ -7,12 +7,12 @@ import { buildGridLayout } from './grid/gridLayout';
 import { useWeekSchedule } from './useWeekSchedule';
 import { useWeekStaff } from './useWeekStaff';
 
-/** A slot's own appearance already shows these. */
-const SELF_EVIDENT_CONFLICT_TYPES = ['unassigned_shift', 'pending_suggestion'];
+/** An empty or suggested slot already looks different, so it is not flagged as a conflict too. */
+export const isFlaggedConflict = ({ type }) => type !== 'unassigned_shift' && type !== 'pending_suggestion';
 
 const groupConflictsByShift = (conflicts) => {
     const conflictsByShift = new Map();
-    for (const conflict of conflicts.filter(({ type }) => !SELF_EVIDENT_CONFLICT_TYPES.includes(type))) {
+    for (const conflict of conflicts.filter(isFlaggedConflict)) {
         for (const shiftId of conflict.shiftIds) {
             const others = conflictsByShift.get(shiftId) ?? [];
             conflictsByShift.set(shiftId, conflict.isBlocking ? [conflict, ...others] : [...others, conflict]);

@@ -13,6 +13,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/text';
 import CandidateList from '../CandidateList';
 import ConflictLabels from '../ConflictLabels';
+import SuggestionReasons from '../suggestions/SuggestionReasons';
 import { useScheduleText } from '../useScheduleText';
 import ShiftFormSheet from './ShiftFormSheet';
 
@@ -90,13 +91,15 @@ const SlotSheet = ({ editor, shiftId, onClose }) => {
                 <ButtonRow>
                     <ActionButton
                         variant="danger"
-                        label={t('schedule.slot.delete')}
+                        label={t('common.delete')}
+                        accessibilityLabel={t('schedule.slot.delete')}
                         isDisabled={!isEditable}
                         onPress={() => applyChange(buildDeletion(shift))}
                     />
                     <ActionButton
                         variant="secondary"
-                        label={t('schedule.slot.edit')}
+                        label={t('schedule.slot.editAction')}
+                        accessibilityLabel={t('schedule.slot.edit')}
                         isDisabled={!isEditable}
                         onPress={() => openSheet(ShiftFormSheet, { shiftIds: [shiftId] })}
                     />
@@ -107,7 +110,12 @@ const SlotSheet = ({ editor, shiftId, onClose }) => {
                 shift={shift}
                 weekShifts={shifts}
                 people={people}
-                header={header}
+                header={
+                    <>
+                        <SuggestionReasons editor={editor} shift={shift} onDecide={applyChange} />
+                        {header}
+                    </>
+                }
                 getItemProps={({ employee }) => ({
                     isDisabled: !isEditable,
                     onPress: () => assignEmployee(employee.id),
