@@ -1,10 +1,14 @@
 import { buffer } from 'node:stream/consumers';
+import { Semaphore } from 'es-toolkit/promise';
+import { createReader } from '../database/reader.js';
 import { deriveId } from '../database/unitOfWork.js';
 import { CommandError } from '../domain/CommandError.js';
 import { assertOriginalFiles } from '../domain/documents/signedOriginal.js';
 import { getMediaPath, getMediaUrl, PDF_TYPE } from '../domain/media.js';
 import { buildFileRecords, requireFile, retainFile, streamFile } from '../media/storage.js';
-import { createReader } from '../database/reader.js';
+
+/** Combining holds every page in memory, so an instance cannot do it at its full request concurrency. */
+const combiningSemaphore = new Semaphore(2);
 
 const requireUpload = async (reader, documentId, url) => {
     const path = getMediaPath(url);
@@ -46,7 +50,8 @@ export const storeOriginal = async (db, documentId, urls) => {
     const files = await Promise.all(urls.map((url) => requireUpload(reader, documentId, url)));
     assertOriginalFiles(files);
     if (files[0].contentType !== PDF_TYPE) {
-        return storeCombinedImages(db, documentId, files);
+        await combiningSemaphore.acquire();
+        return storeCombinedImages(db, documentId, files).finally(() => combiningSemaphore.release());
     }
     await retainFile(db, files[0]);
     return urls[0];

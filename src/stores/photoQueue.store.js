@@ -125,15 +125,18 @@ export const removeSubmission = (managerId, submission) =>
     }));
 
 /** @type {(managerId: string, submission: object, handoverId: string) => Promise<void>} For a recorded handover. */
-export const enqueueSubmission = (managerId, { title, photos }, handoverId) =>
-    updateQueue(managerId, ({ drafts, submissions, uploads }) => ({
-        drafts: mapValues(drafts, (draft) => ({ ...draft, photos: excludePhotos(draft.photos, photos) })),
-        submissions: submissions.filter((submission) => !isEqual(submission.photos, photos)),
-        uploads: [
-            ...uploads.filter((upload) => upload.handoverId !== handoverId),
-            ...photos.map((photo) => ({ handoverId, title, photo, failureReason: null })),
-        ],
-    }));
+export const enqueueSubmission = (managerId, { id, title, photos }, handoverId) =>
+    updateQueue(managerId, ({ drafts, submissions, uploads }) => {
+        // A repeated confirmation and the uploader can both learn of one handover.
+        if (!submissions.some((submission) => submission.id === id)) {
+            return {};
+        }
+        return {
+            drafts: mapValues(drafts, (draft) => ({ ...draft, photos: excludePhotos(draft.photos, photos) })),
+            submissions: submissions.filter((submission) => !isEqual(submission.photos, photos)),
+            uploads: [...uploads, ...photos.map((photo) => ({ handoverId, title, photo, failureReason: null }))],
+        };
+    });
 
 /**
  * Records a handover and queues its photos. The submission is stored first, so that the photos still reach a
