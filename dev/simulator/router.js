@@ -4,11 +4,12 @@ import { createReader } from '../../functions/database/reader.js';
 import { getFullName } from '../../functions/domain/records.js';
 import { db } from '../stack/environment.js';
 import attendanceActions from './attendanceActions.js';
+import decisionActions from './decisionActions.js';
 
 const LISTED_PUSH_COUNT = 12;
 
 /** @type {{label: string, run: (context: {db: object, now: number, employee: object}) => Promise<string>}[]} One module per feature. */
-const ACTIONS = [...attendanceActions];
+const ACTIONS = [...attendanceActions, ...decisionActions];
 
 export default express
     .Router()

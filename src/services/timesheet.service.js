@@ -1,10 +1,8 @@
 import { timesheetEntrySchema } from '@smena/functions/domain/attendance/records';
+import { leaveRequestSchema } from '@smena/functions/domain/leave';
 import { shiftSchema } from '@smena/functions/domain/records';
 import { addDaysToDate, addMonthsToDate } from '@smena/functions/domain/time';
-import { z } from 'zod';
 import { executeCommand } from './command.service';
-
-const leaveRequestSchema = z.looseObject({ status: z.string(), start: z.iso.date(), end: z.iso.date() });
 
 /** Covers any time zone's offset, and an entry or shift that crosses the month's edge. */
 const MARGIN_DAY_COUNT = 2;

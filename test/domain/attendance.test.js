@@ -114,6 +114,13 @@ describe('evaluateAttendance', () => {
         ).toEqual(expected);
     });
 
+    test('a clock-out just after the next shift starts does not count as working it', () => {
+        expect(evaluateShift(shift, '01-11 06:10', { entries: [buildEntry('01-10 21:58', '01-11 06:03')] })).toEqual([
+            'late',
+            10,
+        ]);
+    });
+
     test('someone who takes over a started shift is not late for it', () => {
         const coveredShift = { ...shift, assignedAt: parseInstant('01-11 06:20') };
         expect(evaluateShift(coveredShift, '01-11 09:00')).toEqual(['expected', 0]);

@@ -1,11 +1,14 @@
 // Decides from a person's shifts, timesheet entries and leave whether they came to work, and how late.
-import { getLocalDate, HOUR_MS, isOverlapping, MINUTE_MS } from '../time.js';
+import { isShiftDuringLeave } from '../leave.js';
+import { HOUR_MS, isOverlapping, MINUTE_MS } from '../time.js';
 import { MAX_ENTRY_MS } from './entryRules.js';
 
 /** A clock-in up to this long before a shift is for that shift. */
 const MAX_EARLY_CLOCK_IN_MS = 6 * HOUR_MS;
 /** One clock-in covers consecutive shifts that are at most this far apart. */
 export const MAX_SHIFT_GAP_MS = HOUR_MS;
+/** Earlier work that ends this soon after a shift starts only ran over. */
+const MAX_OVERRUN_MS = 30 * MINUTE_MS;
 
 /**
  * @typedef {object} Attendance
@@ -40,14 +43,16 @@ export const getExpectedClockOut = ({ clockIn }, shifts) => {
     return expectedClockOut;
 };
 
+const isEntryForShift = (entry, shift, shifts) => {
+    const end = entry.clockOut ?? getExpectedClockOut(entry, shifts) ?? entry.clockIn;
+    const isOverrun =
+        entry.clockIn < shift.start - MAX_SHIFT_GAP_MS && end < Math.min(shift.start + MAX_OVERRUN_MS, shift.end);
+    return !isOverrun && isOverlapping(shift, { start: entry.clockIn, end });
+};
+
 /** @type {(shift: object, leaveRequests: object[], timeZone: string) => boolean} On any local day of the shift. */
 export const hasApprovedLeave = (shift, leaveRequests, timeZone) =>
-    leaveRequests.some(
-        ({ status, start, end }) =>
-            status === 'approved' &&
-            start <= getLocalDate(shift.end - 1, timeZone) &&
-            end >= getLocalDate(shift.start, timeZone),
-    );
+    leaveRequests.some((request) => request.status === 'approved' && isShiftDuringLeave(shift, request, timeZone));
 
 /**
  * Evaluates one published shift that has started.
@@ -60,12 +65,7 @@ export const hasApprovedLeave = (shift, leaveRequests, timeZone) =>
  */
 export const evaluateAttendance = (shift, holderRecords, { policy, timeZone, now }) => {
     const entries = holderRecords.entries
-        .filter((entry) =>
-            isOverlapping(shift, {
-                start: entry.clockIn,
-                end: entry.clockOut ?? getExpectedClockOut(entry, holderRecords.shifts) ?? entry.clockIn,
-            }),
-        )
+        .filter((entry) => isEntryForShift(entry, shift, holderRecords.shifts))
         .sort((first, second) => first.clockIn - second.clockIn);
     const isOnLeave = hasApprovedLeave(shift, holderRecords.leaveRequests, timeZone);
     const isTakenOver = shift.assignedAt > shift.start;

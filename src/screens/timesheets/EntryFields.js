@@ -7,7 +7,7 @@ import TextInputField from '../../components/TextInputField';
 /** An overnight entry is explicit, so that a mistyped clock-out is an error and not a 23-hour shift. */
 export const NextDayField = ({ control }) => {
     const { t } = useTranslation();
-    const { field } = useController({ control, name: 'endsNextDay', rules: { deps: ['clockOut'] } });
+    const { field } = useController({ control, name: 'endsNextDay' });
     return (
         <ListSection>
             <SwitchItem icon="moon" title={t('timesheets.endsNextDay')} value={field.value} onChange={field.onChange} />

@@ -13,6 +13,7 @@ import { closeTimesheetEntry, deleteTimesheetEntry } from '../../services/timesh
 import { NextDayField, ReasonField } from './EntryFields';
 import { createClosingFormSchema, deletionFormSchema, getClockOutValues } from './entryForm';
 import { useCorrection } from './useCorrection';
+import { useEntryForm } from './useEntryForm';
 
 const CorrectionSheet = ({ employee, form, sendCorrection, buttonProps, onClose, children, ...sheetProps }) => {
     const { submitCorrection, errorMessage } = useCorrection(employee, sendCorrection, onClose);
@@ -38,7 +39,7 @@ const CorrectionSheet = ({ employee, form, sendCorrection, buttonProps, onClose,
 export const CloseEntrySheet = ({ row, records, ...sheetProps }) => {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
-    const form = useValidatedForm(createClosingFormSchema(row, records.entries), {
+    const form = useEntryForm(createClosingFormSchema(row, records.entries), {
         ...getClockOutValues(row.date, getExpectedClockOut(row.entry, records.shifts), row.timeZone),
         reason: '',
     });

@@ -20,11 +20,11 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEmployeeMonth, useEmployeeTime } from '../../hooks/useEmployeeMonth';
 import { useEmployees, useLocations } from '../../hooks/useOrganization';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { createTimesheetEntry } from '../../services/timesheet.service';
 import { NextDayField, ReasonField } from './EntryFields';
 import { createEntryFormSchema, getShiftValues } from './entryForm';
 import { useCorrection } from './useCorrection';
+import { useEntryForm } from './useEntryForm';
 
 const ManualEntryForm = ({ employee, initialDate }) => {
     const { t } = useTranslation();
@@ -44,7 +44,7 @@ const ManualEntryForm = ({ employee, initialDate }) => {
         handleSubmit,
         resetField,
         formState: { isDirty, dirtyFields, touchedFields },
-    } = useValidatedForm(createEntryFormSchema(records.entries, getTimeZone), {
+    } = useEntryForm(createEntryFormSchema(records.entries, getTimeZone), {
         date,
         locationId,
         clockIn,
