@@ -1,7 +1,7 @@
 // Reactions to what the company backend writes. Each can run more than once for one change.
 import { deriveId, runUnitOfWork } from '../database/unitOfWork.js';
 import { LEAVE_WITHDRAWAL_EVENT } from '../domain/auditEvents.js';
-import { leaveRequestSchema } from '../domain/leave.js';
+import { ABSENCE_STATUSES, leaveRequestSchema } from '../domain/leave.js';
 import { deriveFromEmployee } from '../scope/derivedFields.js';
 import { chargeBalances, getRefund } from './leaveBalances.js';
 import { buildLeaveAudit } from './leaveRequests.js';
@@ -28,6 +28,9 @@ export const announceArrival = async ({ db, before, after, now }, schema, buildM
     }
 };
 
+const isCancelledByManager = (before, after) =>
+    after.cancelledByName !== undefined && before.cancelledAt !== after.cancelledAt;
+
 const refundWithdrawnLeave = async (context, request) => {
     const { writes, now } = context;
     await chargeBalances(context, request.employeeId, getRefund(request));
@@ -43,11 +46,12 @@ const refundWithdrawnLeave = async (context, request) => {
 
 /** @type {(change: object) => Promise<void>} Refunds leave that is no longer approved, and announces a withdrawal. */
 export const handleLeaveWithdrawal = async ({ db, id, before, after, now }) => {
-    const isExternalChange =
-        before && after && before.status !== after.status && before.cancelledAt === after.cancelledAt;
-    const wasApproved = before?.status === 'approved';
-    const isWithdrawn = after?.status === 'cancelled' && (wasApproved || before?.status === 'pending');
-    if (!isExternalChange || !(wasApproved || isWithdrawn)) {
+    const isRefundDue = before?.status === 'approved' && after && after.status !== 'approved' && !after.refundedAt;
+    const isWithdrawn =
+        ABSENCE_STATUSES.includes(before?.status) &&
+        after?.status === 'cancelled' &&
+        !isCancelledByManager(before, after);
+    if (!isRefundDue && !isWithdrawn) {
         return;
     }
     await runUnitOfWork(db, async (unitOfWork) => {
@@ -57,7 +61,7 @@ export const handleLeaveWithdrawal = async ({ db, id, before, after, now }) => {
             return;
         }
         const request = { ...record, ...(await deriveFromEmployee(context.reader, record)) };
-        if (wasApproved && !request.refundedAt) {
+        if (isRefundDue && !request.refundedAt) {
             await refundWithdrawnLeave(context, request);
         }
         if (isWithdrawn && request.unitPath) {

@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit/object';
 import { CommandError } from '../domain/CommandError.js';
+import { ABSENCE_STATUSES } from '../domain/leave.js';
 import { MAX_SHIFT_HOURS } from '../domain/limits.js';
 import { employeeSchema, isInScope, parseRecords, shiftSchema } from '../domain/records.js';
 import { applyChanges, listEmployeeIds } from '../domain/schedule/changes.js';
@@ -22,7 +23,7 @@ const loadLeaveRequests = async ({ db, reader }, { dates }, employeeIds) => {
     const [firstDate, lastDate] = [dates[0], dates.at(-1)];
     const query = db.collection('leaveRequests').where('end', '>=', firstDate);
     return (await reader.listWhereIn(query, 'employeeId', employeeIds))
-        .filter(({ status, start }) => ['approved', 'pending'].includes(status) && start <= lastDate)
+        .filter(({ status, start }) => ABSENCE_STATUSES.includes(status) && start <= lastDate)
         .map(({ employeeId, status, start, end }) => ({
             employeeId,
             status,

@@ -177,7 +177,7 @@ test('the company backend adds a request, cancels it after approval and changes 
     await waitUntil(async () => (await listNotificationKeys(managers.local)).length > 0);
     await reference.update({ comment: 'A trip' });
     await decideLeave(reference.id);
-    await reference.update({ status: 'cancelled' });
+    await reference.update({ status: 'cancelled', cancelledAt: new Date() });
     await waitUntil(async () => (await readBalance(ana, 2027)).used === 1);
     expect(await listNotificationKeys(managers.local)).toEqual(['leave.requested', 'leave.withdrawn']);
 

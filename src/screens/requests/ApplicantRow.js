@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import RequestEmployeeItem from '../../components/RequestEmployeeItem';
 import RequestStatus from '../../components/RequestStatus';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useEmployees } from '../../hooks/useOrganization';
 import { assignOpenShift } from '../../services/shiftRequest.service';
 import { requestConfirmation } from '../../stores/overlay.store';
@@ -14,6 +15,7 @@ const ApplicantRow = ({ application, candidate }) => {
     const { t } = useTranslation();
     const { describeHours, describeConflict } = useScheduleText();
     const { id, employeeId, employeeName: name, status, decidedByName } = application;
+    const isNarrow = useIsNarrow();
     const employee = useEmployees().byId.get(employeeId);
     const assignShift = async () => {
         const message = [...new Set(candidate.conflicts.map(describeConflict)), t('requests.open.assignMessage')].join(
@@ -33,6 +35,7 @@ const ApplicantRow = ({ application, candidate }) => {
         <RequestEmployeeItem
             employeeId={employeeId}
             name={name}
+            {...(isNarrow && { leading: null })}
             subtitle={joinDetails(
                 employee?.roles.join(', '),
                 candidate && describeHours(candidate.weekMinutes, employee ?? {}),

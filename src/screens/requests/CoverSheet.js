@@ -8,6 +8,7 @@ import BottomSheet from '../../components/BottomSheet';
 import ButtonRow from '../../components/ButtonRow';
 import InlineAlert from '../../components/InlineAlert';
 import QueryBoundary from '../../components/QueryBoundary';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { useEmployees, useLocations, useManager } from '../../hooks/useOrganization';
 import { showToast } from '../../utils/feedback';
@@ -33,6 +34,7 @@ const FallbackSheet = ({ queries, messageKey, onClose }) => {
 const CandidateSheet = ({ location, weekStart, shiftId, onClose }) => {
     const { t } = useTranslation();
     const { formatShiftTime, formatShiftPosition } = useShiftText();
+    const isNarrow = useIsNarrow();
     const now = useNow();
     const manager = useManager();
     const employees = useEmployees();
@@ -110,6 +112,7 @@ const CandidateSheet = ({ location, weekStart, shiftId, onClose }) => {
                         ) : null
                     }
                     getItemProps={(candidate) => ({
+                        ...(isNarrow && { leading: null }),
                         actions:
                             candidate.fit === 'blocked' ? null : (
                                 <CandidateActions
