@@ -1,4 +1,3 @@
-import listAuditEvents from '../activity/listAuditEvents.js';
 import assignOpenShift from './assignOpenShift.js';
 import closeApplications from './closeApplications.js';
 import coverShift from './coverShift.js';
@@ -11,7 +10,6 @@ export default {
     closeApplications,
     coverShift,
     decideSwapRequest,
-    listAuditEvents,
     previewSwap,
     rankApplicants,
 };

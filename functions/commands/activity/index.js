@@ -1,3 +1,0 @@
-import listAuditEvents from './listAuditEvents.js';
-
-export default { listAuditEvents };
