@@ -1,6 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import waitFor from 'p-wait-for';
 import { getOrigin, HOST, PROJECT_ID } from '../settings.js';
 import { startChild } from './childProcess.js';
 import { getFunctionUrl, portOffset, ports } from './environment.js';
@@ -62,12 +63,15 @@ export const runWithoutTriggers = async (work) => {
     }
 };
 
-/** @type {() => Promise<void>} Starts a worker for each callable with a request that it refuses. */
+/** @type {() => Promise<void>} Waits until each callable is loaded, and starts its worker. */
 export const warmFunctions = async () => {
     const request = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: '{"data":{}}' };
     await Promise.all(
         ['exchangeIdToken', 'executeCommand', 'suggestShifts', 'uploadMedia', 'downloadMedia'].map((name) =>
-            fetch(getFunctionUrl(name), request),
+            waitFor(async () => (await fetch(getFunctionUrl(name), request)).status !== 404, {
+                interval: 200,
+                timeout: 120_000,
+            }),
         ),
     );
 };

@@ -13,6 +13,8 @@ export const setOverlay = (overlay) =>
 export const removeOverlay = (overlayId) =>
     useOverlayStore.setState(({ overlays }) => ({ overlays: overlays.filter(({ id }) => id !== overlayId) }));
 
+export const clearOverlays = () => useOverlayStore.setState({ overlays: [] });
+
 export const settleConfirmation = (isConfirmed) => {
     useOverlayStore.getState().confirmation?.resolve(isConfirmed);
     useOverlayStore.setState({ confirmation: null });

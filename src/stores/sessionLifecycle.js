@@ -9,6 +9,7 @@ import { clearPinRecord, loadPinRecord } from '../services/pin.service';
 import { readStoredValue, removeStoredValue, writeStoredValue } from '../services/storage.service';
 import { closeSubscriptions, getSubscription } from '../services/subscription.service';
 import { resetLock, watchBackgroundTime } from './lock.store';
+import { clearOverlays } from './overlay.store';
 import { startScheduleSync } from './scheduleSync';
 import { endSession, useSessionStore } from './session.store';
 import { useSettingsStore } from './settings.store';
@@ -28,6 +29,7 @@ const isExpired = (session) => Date.now() >= session.authenticatedAt + MAX_SESSI
 const releaseSession = (endReason) => {
     closeSubscriptions();
     resetLock(null);
+    clearOverlays();
     pendingTeardown = Promise.allSettled([
         removeStoredValue(SESSION_KEY),
         clearCache(),

@@ -1,7 +1,7 @@
 import { getLocalDate, getWeekStart } from '@smena/functions/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import MessageState from '../../components/MessageState';
+import NoLocations from '../../components/NoLocations';
 import QueryBoundary from '../../components/QueryBoundary';
 import ScreenLayout from '../../components/ScreenLayout';
 import UnavailableState from '../../components/UnavailableState';
@@ -24,15 +24,7 @@ const ScheduleScreen = ({ navigation, route }) => {
         return (
             <ScreenLayout title={t('schedule.title')}>
                 <QueryBoundary queries={[locations]}>
-                    {locationId ? (
-                        <UnavailableState />
-                    ) : (
-                        <MessageState
-                            icon="map-pin"
-                            title={t('common.noLocations.title')}
-                            message={t('common.noLocations.message')}
-                        />
-                    )}
+                    {locationId ? <UnavailableState /> : <NoLocations />}
                 </QueryBoundary>
             </ScreenLayout>
         );
