@@ -5,6 +5,7 @@ import QueryBoundary from '../../components/QueryBoundary';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useNow } from '../../hooks/useNow';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import ConflictSummary from './ConflictSummary';
 import DaySelector from './DaySelector';
 import EmptyWeek from './EmptyWeek';
 import ScheduleGrid from './grid/ScheduleGrid';
@@ -81,6 +82,7 @@ const WeekBoard = ({ editor, toolbarActions }) => {
                         />
                     )}
                 </QueryBoundary>
+                {isTablet ? <ConflictSummary editor={editor} /> : null}
             </View>
             {!isTablet && shifts.length > 0 ? <PeopleTray {...peopleProps} /> : null}
             <DragPreview drag={drag} />

@@ -6,6 +6,8 @@ import AppText from '../../../components/AppText';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useStableCallback } from '../../../hooks/useStableCallback';
+import { useSubscription } from '../../../hooks/useSubscription';
+import { PENDING_APPLICATIONS_QUERY } from '../../../services/shiftRequest.service';
 import ShiftFormSheet from '../sheets/ShiftFormSheet';
 import { useScheduleText } from '../useScheduleText';
 import BlankCell from './BlankCell';
@@ -23,6 +25,7 @@ const ScheduleGrid = ({ ref, editor, today, onlyDayIndex, dragStore, selectedEmp
     const isTablet = useIsTablet();
     const { formatDate } = useFormatters();
     const { getHolderName, describeConflict } = useScheduleText();
+    const { data: applications = [] } = useSubscription(isPublished ? PENDING_APPLICATIONS_QUERY : null);
     const bodyRef = useRef(null);
     const dayIndexes = useMemo(() => (onlyDayIndex === null ? range(7) : [onlyDayIndex]), [onlyDayIndex]);
     const dayLabels = useMemo(() => week.dates.map((date) => formatDate(date, 'weekdayDay')), [week, formatDate]);
@@ -89,6 +92,7 @@ const ScheduleGrid = ({ ref, editor, today, onlyDayIndex, dragStore, selectedEmp
                 shift={shift}
                 position={`${dayLabels[dayIndex]}, ${startTime}–${endTime}, ${role}`}
                 holderName={getHolderName(shift)}
+                applicantCount={shift.isOpen ? applications.filter(({ shiftId }) => shiftId === shift.id).length : 0}
                 conflictType={conflict?.type}
                 conflictText={conflict ? describeConflict(conflict) : null}
                 isBlocked={conflict?.isBlocking}

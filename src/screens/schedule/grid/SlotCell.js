@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import AppIcon from '../../../components/AppIcon';
 import AppText from '../../../components/AppText';
+import { joinDetails } from '../../../utils/text';
 import { getConflictIcon } from '../conflictIcons';
 
 const APPEARANCES = {
@@ -37,6 +38,7 @@ const SlotCell = ({
     shift,
     position,
     holderName,
+    applicantCount,
     conflictType,
     conflictText,
     isBlocked,
@@ -49,7 +51,7 @@ const SlotCell = ({
     const { t } = useTranslation();
     const dropFit = useStore(dragStore, ({ target }) => (target?.shift.id === shift.id ? target.fit : null));
     const { fill, border, tone, icon } = getAppearance(shift, conflictType, isBlocked);
-    const text = holderName ?? (shift.isOpen ? t('schedule.slot.open') : null);
+    const text = holderName ?? (shift.isOpen ? joinDetails(t('schedule.slot.open'), applicantCount) : null);
     const labelParts = [
         position,
         text ?? t('schedule.slot.empty'),
@@ -67,7 +69,7 @@ const SlotCell = ({
             >
                 {icon ? <AppIcon name={icon} size={text ? 12 : 16} tone={tone} /> : null}
                 {text ? (
-                    <AppText variant="compact" tone={tone} numberOfLines={1} className="shrink">
+                    <AppText variant="compact" tone={tone} numberOfLines={shift.isOpen ? 2 : 1} className="shrink">
                         {holderName && !hasFullName ? abbreviateName(holderName) : text}
                     </AppText>
                 ) : null}

@@ -1,18 +1,11 @@
-import { formatTimeRange } from '@smena/functions/domain/formatting';
 import { getConflictKey } from '@smena/functions/domain/schedule/conflicts';
-import { getLocalDate } from '@smena/functions/domain/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppIcon from '../../../components/AppIcon';
 import BottomSheet from '../../../components/BottomSheet';
 import GroupedList from '../../../components/GroupedList';
 import InlineAlert from '../../../components/InlineAlert';
-import ListItem from '../../../components/ListItem';
 import MessageState from '../../../components/MessageState';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useLocations } from '../../../hooks/useOrganization';
-import { getConflictIcon } from '../conflictIcons';
-import ConflictLabels from '../ConflictLabels';
+import ConflictItem from '../ConflictItem';
 import { useScheduleText } from '../useScheduleText';
 
 const SECTION_KEYS = ['blocking', 'warnings', 'unassigned'];
@@ -27,11 +20,8 @@ const getSectionKey = ({ type, isBlocking }) => {
 /** Lists the week's conflicts by name and time. Tapping one goes to its slot. */
 const CheckSheet = ({ editor, isPublishBlocked, onClose }) => {
     const { t } = useTranslation();
-    const { formatInterval } = useFormatters();
-    const { getHolderName, formatWeek } = useScheduleText();
-    const { byId: locationsById } = useLocations();
-    const { conflicts, shifts, week, location, people } = editor;
-    const { timeZone } = week;
+    const { formatWeek } = useScheduleText();
+    const { conflicts, shifts, week } = editor;
     const shiftsById = useMemo(() => new Map(shifts.map((shift) => [shift.id, shift])), [shifts]);
     const sections = useMemo(() => {
         const getStart = ({ shiftIds }) => shiftsById.get(shiftIds[0]).start;
@@ -42,47 +32,6 @@ const CheckSheet = ({ editor, isPublishBlocked, onClose }) => {
             data: sortedConflicts.filter((conflict) => getSectionKey(conflict) === key),
         }));
     }, [conflicts, shiftsById, t]);
-
-    const describeTimes = ({ type, employeeId, shiftIds: [shiftId, otherId] }) => {
-        if (type === 'weekly_hours_exceeded') {
-            return formatWeek(week.weekStart);
-        }
-        const shift = shiftsById.get(shiftId);
-        const first = formatInterval(shift, timeZone);
-        if (!otherId) {
-            return first;
-        }
-        const other =
-            shiftsById.get(otherId) ??
-            people.checkContext.outsideShiftsByEmployee.get(employeeId).find(({ id }) => id === otherId);
-        const isSameDay = getLocalDate(shift.start, timeZone) === getLocalDate(other.start, timeZone);
-        const times = t('schedule.check.pair', {
-            first,
-            second: isSameDay ? formatTimeRange(other, timeZone) : formatInterval(other, timeZone),
-        });
-        const isElsewhere = other.isOutside && other.locationId !== location.id;
-        return isElsewhere
-            ? `${times} (${locationsById.get(other.locationId)?.name ?? t('schedule.check.otherLocation')})`
-            : times;
-    };
-    const renderConflict = (conflict) => {
-        const shift = shiftsById.get(conflict.shiftIds[0]);
-        return (
-            <ListItem
-                leading={
-                    <AppIcon name={getConflictIcon(conflict.type)} tone={conflict.isBlocking ? 'danger' : 'warning'} />
-                }
-                title={getHolderName(shift) ?? shift.role}
-                subtitle={describeTimes(conflict)}
-                onPress={() => {
-                    onClose();
-                    editor.focusShift(shift.id);
-                }}
-            >
-                {conflict.type === 'unassigned_shift' ? null : <ConflictLabels conflicts={[conflict]} />}
-            </ListItem>
-        );
-    };
 
     return (
         <BottomSheet
@@ -100,7 +49,7 @@ const CheckSheet = ({ editor, isPublishBlocked, onClose }) => {
                     }
                     sections={sections}
                     getItemKey={getConflictKey}
-                    renderItem={renderConflict}
+                    renderItem={(conflict) => <ConflictItem editor={editor} conflict={conflict} onPress={onClose} />}
                 />
             ) : (
                 <MessageState
