@@ -1,4 +1,5 @@
 const { mergeConfig } = require('@react-native/metro-config');
+const express = require('express');
 const baseConfig = require('../metro.config.cjs');
 const createPreviewMiddleware = require('./preview/middleware.cjs');
 
@@ -23,10 +24,16 @@ const resolveRequest = (context, moduleName, platform) =>
           )
         : baseConfig.resolver.resolveRequest(context, moduleName, platform);
 
+// A debug build and the React Native CLI use a server only if it answers this request. `metro serve` does not.
+const sendPackagerStatus = (_request, response) =>
+    response.set('X-React-Native-Project-Root', encodeURI(baseConfig.projectRoot)).send('packager-status:running');
+
 module.exports = mergeConfig(baseConfig, {
     resolver: { platforms: ['ios', 'android', 'web'], resolveRequest },
     server: {
         enhanceMiddleware: (middleware, server) =>
-            createPreviewMiddleware(baseConfig.server.enhanceMiddleware(middleware, server)),
+            express()
+                .get('/status', sendPackagerStatus)
+                .use(createPreviewMiddleware(baseConfig.server.enhanceMiddleware(middleware, server))),
     },
 });
