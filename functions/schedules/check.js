@@ -11,6 +11,8 @@ import { getEmployeeUnitPath, getLocationUnitPath, getPolicy } from '../scope/ac
 import { listScheduleShifts } from './loadSchedule.js';
 
 const MAX_REPORTED_CONFLICT_COUNT = 1000;
+const MIN_UNFILTERED_EMPLOYEE_COUNT = 60;
+const MAX_UNFILTERED_SHIFTS_PER_EMPLOYEE = 20;
 
 const loadEmployee = async ({ reader, manager }, id) => {
     const employee = employeeSchema.safeParse(await reader.get('employees', id)).data;
@@ -32,15 +34,24 @@ const loadLeaveRequests = async ({ db, reader }, { dates }, employeeIds) => {
         }));
 };
 
+/** For a site that has much of the company's work, one unfiltered query costs less than one per 30 people. */
+const listShiftsOf = async (reader, rangeQuery, employeeIds) => {
+    const maxShiftCount = employeeIds.length * MAX_UNFILTERED_SHIFTS_PER_EMPLOYEE;
+    const countShifts = async () => (await rangeQuery.limit(maxShiftCount).count().get()).data().count;
+    if (employeeIds.length < MIN_UNFILTERED_EMPLOYEE_COUNT || (await countShifts()) >= maxShiftCount) {
+        return reader.listWhereIn(rangeQuery, 'employeeId', employeeIds);
+    }
+    const includedIds = new Set(employeeIds);
+    return (await reader.list(rangeQuery)).filter(({ employeeId }) => includedIds.has(employeeId));
+};
+
 const loadOutsideShifts = async ({ db, reader, manager }, { id, week }, employeeIds, minRestMinutes) => {
     const marginMs = MAX_SHIFT_HOURS * HOUR_MS + minRestMinutes * MINUTE_MS;
     const query = db
         .collection('shifts')
         .where('start', '>=', new Date(week.start - marginMs))
         .where('start', '<', new Date(week.end + marginMs));
-    const records = (await reader.listWhereIn(query, 'employeeId', employeeIds)).filter(
-        (record) => record.scheduleId !== id,
-    );
+    const records = (await listShiftsOf(reader, query, employeeIds)).filter((record) => record.scheduleId !== id);
     return Promise.all(
         parseRecords(shiftSchema, records).map(async (shift) => ({
             ...pick(shift, ['id', 'employeeId', 'start', 'end', 'isPublished']),
