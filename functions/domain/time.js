@@ -7,6 +7,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { memoize } from 'es-toolkit/function';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -37,7 +38,14 @@ export const getWeekStart = (date) => toDateString(startOfISOWeek(parseISO(date)
 export const listDates = (startDate, dayCount) =>
     Array.from({ length: dayCount }, (_, index) => addDaysToDate(startDate, index));
 
-const getOffsetMs = (instant, timeZone) => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+// The phones' Intl polyfill is slow, and clocks change only on a quarter hour of UTC.
+const getOffsetLookup = memoize((timeZone) =>
+    memoize((quarterHour) => tzOffset(timeZone, new Date(quarterHour * QUARTER_HOUR_MS)) * MINUTE_MS),
+);
+
+const getOffsetMs = (instant, timeZone) => getOffsetLookup(timeZone)(Math.floor(instant / QUARTER_HOUR_MS));
 
 const toLocalIsoString = (instant, timeZone) => new Date(instant + getOffsetMs(instant, timeZone)).toISOString();
 

@@ -43,8 +43,13 @@ const BottomSheet = ({ title, subtitle, onClose, footer, isDirty = false, hasLis
                     aria-modal
                     aria-label={title}
                     onAccessibilityEscape={requestClose}
-                    style={{ marginTop: insets.top + 16 }}
-                    className={`w-full shrink overflow-hidden border-border bg-background ${isTablet ? 'mb-4 max-w-[520px] rounded-xl border' : 'rounded-t-xl border-t'} ${hasList ? 'h-[85%]' : ''}`}
+                    style={[
+                        { marginTop: insets.top + 16 },
+                        isTablet
+                            ? { marginBottom: insets.bottom + 16 }
+                            : { paddingLeft: insets.left, paddingRight: insets.right },
+                    ]}
+                    className={`w-full shrink overflow-hidden border-border bg-background ${isTablet ? 'max-w-[520px] rounded-xl border' : 'rounded-t-xl border-t'} ${hasList ? 'h-[85%]' : ''}`}
                 >
                     <View className="flex-row items-start pl-4 pr-1.5 pt-1.5">
                         <View className="flex-1 pt-2.5">

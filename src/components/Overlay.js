@@ -1,4 +1,5 @@
 import { useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { ScreenFocusContext } from '../context/ScreenFocusContext';
 import { removeOverlay, setOverlay } from '../stores/overlay.store';
 
@@ -9,6 +10,8 @@ import { removeOverlay, setOverlay } from '../stores/overlay.store';
 const Overlay = ({ onClose, children }) => {
     const id = useId();
     const isVisible = useContext(ScreenFocusContext);
+    // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+    useLayoutEffect(() => Keyboard.dismiss(), []);
     useLayoutEffect(() => setOverlay({ id, isVisible, onClose, content: children }));
     useLayoutEffect(() => () => removeOverlay(id), [id]);
     return null;

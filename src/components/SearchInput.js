@@ -21,7 +21,7 @@ const SearchInput = ({ label, value, onChange }) => {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
-                className="min-h-11 min-w-0 flex-1 font-regular text-base text-primary"
+                className="min-h-11 min-w-0 flex-1 font-regular text-[15px] text-primary"
             />
             {value ? (
                 <IconAction icon="x" tone="tertiary" label={t('common.clearSearch')} onPress={() => onChange('')} />

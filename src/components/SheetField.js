@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 import { useFieldError } from '../hooks/useValidatedForm';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
@@ -25,10 +25,7 @@ const SheetField = ({ control, name, label, hint, icon, formatValue, renderSheet
             <Pressable
                 role="button"
                 aria-label={`${label}: ${valueText || t('common.choose')}`}
-                onPress={() => {
-                    Keyboard.dismiss();
-                    setIsOpen(true);
-                }}
+                onPress={() => setIsOpen(true)}
                 className={`min-h-12 flex-row items-center gap-2 rounded-md border bg-surface px-3.5 py-2 active:opacity-70 ${error ? 'border-danger' : 'border-border'}`}
             >
                 <AppText tone={valueText ? 'primary' : 'tertiary'} className="flex-1">

@@ -23,7 +23,7 @@ const TextInputField = ({ control, name, label, hint, trailing, multiline = fals
                     textAlignVertical={multiline ? 'top' : 'center'}
                     placeholderTextColor={colors.tertiary}
                     keyboardAppearance={scheme}
-                    className={`min-w-0 flex-1 rounded-md border bg-surface px-3.5 py-2.5 font-regular text-base text-primary focus:border-accent ${multiline ? 'min-h-20' : 'min-h-12'} ${error ? 'border-danger' : 'border-border'}`}
+                    className={`min-w-0 flex-1 rounded-md border bg-surface px-3.5 py-2.5 font-regular text-[15px] text-primary focus:border-accent ${multiline ? 'min-h-20' : 'min-h-12'} ${error ? 'border-danger' : 'border-border'}`}
                     {...inputProps}
                 />
                 {trailing}

@@ -35,7 +35,6 @@ export const settleIdentityRequest = (method) => {
  */
 export const confirmIdentity = (options) =>
     new Promise((resolve) => {
-        Keyboard.dismiss();
         useLockStore.setState({ identityRequest: { ...options, resolve } });
     });
 
