@@ -8,23 +8,28 @@ import { Platform } from 'react-native';
 import ActionButton from '../components/ActionButton';
 import BottomSheet from '../components/BottomSheet';
 import { useStableCallback } from '../hooks/useStableCallback';
+import { useLockStore } from '../stores/lock.store';
 import { useTheme } from '../theme/useTheme';
 
 /** Android shows its own dialog. On iOS the picker is a view, so it needs a sheet. */
 const DatePicker = ({ title, date, onSelect, onClose }) => {
     const { t, i18n } = useTranslation();
     const { scheme, colors } = useTheme();
+    const isLocked = useLockStore((state) => state.isLocked);
     const [value, setValue] = useState(() => parseISO(date));
     // The Android dialog reopens, and loses its selection, whenever a handler's identity changes.
     const selectValue = useStableCallback((_event, selected) => onSelect(lightFormat(selected, 'yyyy-MM-dd')));
     const dismissDialog = useStableCallback(onClose);
 
     if (Platform.OS === 'android') {
-        return (
+        // The dialog is a window of its own, which would stay above the lock screen. Unmounting dismisses it.
+        return isLocked ? null : (
             <DateTimePicker
                 mode="date"
                 value={value}
                 firstDayOfWeek={1}
+                positiveButton={{ label: t('common.done') }}
+                negativeButton={{ label: t('common.cancel') }}
                 onValueChange={selectValue}
                 onDismiss={dismissDialog}
             />

@@ -1,7 +1,9 @@
 import { authorize } from 'react-native-app-auth';
 
 // AppAuth reports a closed browser only in the message: "User cancelled flow" on Android, general error -3 on iOS.
-const isCancellation = ({ code, message }) => code === 'access_denied' || /cancelled|general\D+-3\b/i.test(message);
+// Android returns no intent when the manager leaves the browser and reopens the app from the launcher.
+const isCancellation = ({ code, message }) =>
+    code === 'access_denied' || /User cancelled|Data intent is null|general\D+-3\b/.test(message);
 
 export const createSso = (providerConfigs) => ({
     providers: Object.keys(providerConfigs),

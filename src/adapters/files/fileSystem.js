@@ -40,11 +40,12 @@ export const fileSystem = {
     },
     appendBase64: async (name, data) => RNFS.appendFile(await preparePath(name), data, 'base64'),
     download: async (url, name) => {
-        const { statusCode } = await RNFS.downloadFile({
-            fromUrl: url,
-            toFile: await preparePath(name),
-            cacheable: false,
-        }).promise;
+        const toFile = await preparePath(name);
+        const { statusCode } = await new Promise((resolve, reject) => {
+            // After a lost connection that iOS could resume, RNFS calls `resumable` and never settles its promise.
+            const resumable = () => reject(new Error('download was interrupted'));
+            RNFS.downloadFile({ fromUrl: url, toFile, cacheable: false, resumable }).promise.then(resolve, reject);
+        });
         if (statusCode !== 200) {
             throw new Error(`download failed with status ${statusCode}`);
         }
