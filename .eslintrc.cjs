@@ -28,12 +28,34 @@ const REPLACED_COMPONENTS = {
     message: 'A native dialog stays above the lock screen. Use BottomSheet, Overlay or requestConfirmation.',
 };
 
+const UNSUPPORTED_COMPONENTS = {
+    name: 'react-native',
+    importNames: ['SafeAreaView', 'SectionList'],
+    message:
+        'SafeAreaView does nothing on Android, and NativeWind does not style SectionList. Use ScreenLayout or GroupedList.',
+};
+const BROWSER_ONLY_SYNTAX = [
+    {
+        selector: 'JSXOpeningElement > JSXIdentifier.name[name=/^[a-z]/]',
+        message: 'An HTML element has no native view.',
+    },
+    {
+        selector: 'JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
+        message: 'NativeWind drops a style function on a phone. Use an active: class.',
+    },
+    {
+        selector:
+            'CallExpression > MemberExpression.callee > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+        message: 'Hermes lacks iterator helpers. Spread the iterator into an array.',
+    },
+];
+
 const restrictImports = (patterns, paths = []) => ({ 'no-restricted-imports': ['error', { patterns, paths }] });
 
 module.exports = {
     root: true,
     extends: ['eslint:recommended', '@react-native'],
-    ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/', '!.eslintrc.cjs'],
+    ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/', 'vendor/', '!.eslintrc.cjs'],
     env: { es2022: true },
     parserOptions: { ecmaVersion: 'latest' },
     globals: { performance: 'readonly' },
@@ -49,7 +71,10 @@ module.exports = {
         {
             files: ['src/**'],
             excludedFiles: ['src/adapters/**'],
-            rules: restrictImports([DEV_IMPORTS, FIREBASE_IMPORTS, NATIVE_IMPORTS], [REPLACED_COMPONENTS]),
+            rules: restrictImports(
+                [DEV_IMPORTS, FIREBASE_IMPORTS, NATIVE_IMPORTS],
+                [REPLACED_COMPONENTS, UNSUPPORTED_COMPONENTS],
+            ),
         },
         { files: ['src/services/**'], rules: restrictImports([DEV_IMPORTS, NATIVE_IMPORTS]) },
         { files: ['functions/domain/**'], rules: restrictImports([DEV_IMPORTS, IMPURE_IMPORTS]) },
@@ -76,6 +101,7 @@ module.exports = {
                         property,
                     })),
                 ],
+                'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX],
                 'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
                 'react/jsx-no-leaked-render': ['error', { validStrategies: ['ternary'] }],
             },

@@ -1,8 +1,11 @@
+const COMMONJS_TRANSFORM = [
+    'babel-jest',
+    { configFile: false, compact: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+];
+
 const NODE_PROJECT = {
     testEnvironment: 'node',
-    transform: {
-        '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
-    },
+    transform: { '\\.js$': COMMONJS_TRANSFORM },
     transformIgnorePatterns: ['node_modules/(?!(jose|p-wait-for|p-timeout)/)'],
     setupFilesAfterEnv: ['./test/support/propertySetup.js'],
 };
@@ -22,10 +25,12 @@ module.exports = {
             displayName: 'app',
             preset: '@react-native/jest-preset',
             testMatch: ['<rootDir>/test/app/**/*.test.js'],
-            resolver: './test/support/appResolver.cjs',
-            setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/appSetup.js'],
+            resolver: 'react-native-reanimated/jest/resolver',
+            setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/app/nativeModules.js'],
+            moduleNameMapper: { '/global\\.css$': '<rootDir>/test/support/app/nativeStyles.js' },
+            transform: { 'node_modules/(@?firebase|re2js)/.+\\.m?js$': COMMONJS_TRANSFORM },
             transformIgnorePatterns: [
-                'node_modules/(?!(react-native|@react-native|@react-navigation|@rnmapbox|nativewind|uuid))',
+                'node_modules/(?!(react-native|@react-native|@react-navigation|@rnmapbox|@?firebase|nativewind|re2js|uuid))',
             ],
         },
     ],

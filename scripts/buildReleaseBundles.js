@@ -29,6 +29,10 @@ for (const platform of ['ios', 'android']) {
     if (developmentSources.length > 0) {
         throw new Error(`the ${platform} release bundle contains ${developmentSources.join(', ')}`);
     }
+    // Loading a Metro config empties NativeWind's generated file, and Metro bundles an empty one without an error.
+    if (!/injectData\)\(\{.*"bg-surface"/.test(readFileSync(bundlePath, 'utf8'))) {
+        throw new Error(`the ${platform} release bundle contains no compiled styles`);
+    }
     execFileSync(hermescPath, ['-O', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath], { stdio: 'inherit' });
     console.log(`Compiled ${bundlePath}.hbc`);
 }

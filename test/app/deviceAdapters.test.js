@@ -8,12 +8,6 @@ import { registerServices } from '../../src/context/appServices';
 import LocationMap from '../../src/screens/map/LocationMap';
 import { ColorSchemeContext } from '../../src/theme/useTheme';
 
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
-jest.mock('@rnmapbox/maps', () => {
-    require('@rnmapbox/maps/setup-jest');
-    return jest.requireActual('@rnmapbox/maps');
-});
-
 const MESSAGE = {
     managerId: 'jelena',
     id: null,
