@@ -11,7 +11,7 @@ export const readConfig = (environment) => {
     return {
         entra: {
             tenantId,
-            clientIds: parseList(environment.ENTRA_CLIENT_ID),
+            clientIds: parseList(environment.ENTRA_CLIENT_ID?.toLowerCase()),
             issuer: `https://login.microsoftonline.com/${tenantId}/v2.0`,
             jwksUrl: `https://login.microsoftonline.com/${tenantId}/discovery/v2.0/keys`,
         },

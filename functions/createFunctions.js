@@ -20,7 +20,8 @@ import createOrganizationTriggers from './triggers/organization.js';
  * @type {(config: ReturnType<import('./config.js').readConfig>) => object}
  */
 export const createFunctions = (config) => {
-    setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB' });
+    // `maxInstances` bounds the cost of a bulk import, and its share of the region's CPU quota.
+    setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: 10 });
     const app = initializeApp();
     const db = getFirestore(app);
     const identityProviders = { entra: createEntraProvider(config.entra), google: createGoogleProvider(config.google) };

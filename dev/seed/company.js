@@ -1,4 +1,6 @@
 // Zrno, a fictional chain of bakery cafés.
+import { readFileSync } from 'node:fs';
+
 export const UNITS = [
     { id: 'zrno', name: 'Zrno' },
     { id: 'cafes', name: 'Zrno Cafés', parentId: 'zrno' },
@@ -116,17 +118,10 @@ export const SHIFT_PATTERNS = [
     { role: 'Baker', startTime: '22:00', endTime: '06:00', headcounts: [1, 1, 1, 1, 1, 1, 1], staffIndexes: [8, 9] },
 ];
 
-const listHolidays = (monthDays) => monthDays.split(' ').map((monthDay) => `2027-${monthDay}`);
-
-export const POLICIES = {
-    serbia: {
-        currency: 'RSD',
-        minRestMinutes: 720,
-        holidayDates: listHolidays('01-01 01-07 02-15 02-16 04-30 05-03 05-04 11-11'),
-    },
-    montenegro: { minRestMinutes: 720, holidayDates: listHolidays('01-01 05-03 05-21 07-13 07-14 11-15') },
-    bulgaria: {
-        minRestMinutes: 720,
-        holidayDates: listHolidays('01-01 03-03 04-30 05-03 05-04 05-06 05-24 09-06 09-22 12-24 12-27 12-28'),
-    },
-};
+/** The shipped policy of each country, by unit id. */
+export const POLICIES = Object.fromEntries(
+    ['serbia', 'montenegro', 'bulgaria'].map((unitId) => [
+        unitId,
+        JSON.parse(readFileSync(`operator/policies/${unitId}.json`, 'utf8')),
+    ]),
+);

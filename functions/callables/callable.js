@@ -1,6 +1,7 @@
-import * as logger from 'firebase-functions/logger';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import { z } from 'zod';
 import { CommandError } from '../domain/CommandError.js';
+import { logFailure } from '../logging/logFailure.js';
 
 const STATUS_BY_REASON = {
     session_expired: 'unauthenticated',
@@ -16,6 +17,24 @@ const STATUS_BY_REASON = {
     duplicate_serial: 'already-exists',
 };
 
+/** A caller can put any text in these fields, so only well-formed values are logged. */
+const loggedFieldsSchema = z.object({ name: z.string().regex(/^\w{1,64}$/), requestId: z.guid() });
+
+/** Half of a surrogate pair has no UTF-8 form, so Firestore can neither store nor query it. */
+const listIllFormedFields = (value, path = []) => {
+    if (typeof value === 'string') {
+        return value.isWellFormed() ? [] : [path.join('.')];
+    }
+    return Object.entries(value ?? {}).flatMap(([key, child]) => listIllFormedFields(child, [...path, key]));
+};
+
+const assertWellFormed = (data) => {
+    const [field] = listIllFormedFields(data);
+    if (field) {
+        throw new CommandError('invalid_input', `${field}: must be well-formed Unicode`, { field });
+    }
+};
+
 /**
  * Parses `input`. Refuses with `limit_exceeded` for an oversized list or text, and `invalid_input` for other faults.
  *
@@ -24,6 +43,7 @@ const STATUS_BY_REASON = {
 export const parseInput = (schema, input) => {
     const { data, error } = schema.safeParse(input);
     if (!error) {
+        assertWellFormed(data);
         return data;
     }
     const [issue] = error.issues;
@@ -48,11 +68,8 @@ export const createCallable = (options, handleRequest) =>
                 const status = STATUS_BY_REASON[error.reason] ?? 'failed-precondition';
                 throw new HttpsError(status, error.message, { ...error.details, reason: error.reason });
             }
-            logger.error('callable failed', {
-                command: request.data?.name,
-                requestId: request.data?.requestId,
-                stack: error.stack,
-            });
+            const { name, requestId } = loggedFieldsSchema.safeParse(request.data).data ?? {};
+            logFailure('callable failed', { command: name, requestId }, error);
             throw new HttpsError('internal', 'internal error');
         }
     });

@@ -9,10 +9,12 @@ import { managerSchema } from '../domain/records.js';
  * @type {(reader: object, auth: ?{uid: string, token: object}, now: number) => Promise<object>}
  */
 export const authenticateManager = async (reader, auth, now) => {
-    const manager = managerSchema.safeParse(await reader.get('managers', auth?.uid)).data;
+    const record = await reader.get('managers', auth?.uid);
+    const manager = managerSchema.safeParse(record).data;
     const isValid =
         manager?.active &&
         isEqual(manager.unitIds, auth.token.unitIds) &&
+        auth.token.auth_time * 1000 >= (record.sessionsRevokedAt ?? 0) &&
         now < (auth.token.auth_time + MAX_SESSION_SECONDS) * 1000;
     if (!isValid) {
         throw new CommandError('session_expired', 'the session is missing, expired or revoked');

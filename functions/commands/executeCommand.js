@@ -22,11 +22,17 @@ import { COMMANDS } from './registry.js';
  * @property {(context: CommandContext, payload: object) => Promise<{result?: object, audit?: Audit | Audit[]}>} execute
  */
 
-const requestSchema = z.object({ name: z.enum(Object.keys(COMMANDS)), requestId: z.guid(), payload: z.unknown() });
+const requestSchema = z.object({ name: z.enum(Object.keys(COMMANDS)), requestId: z.guid() });
 
-const parseRequest = (data) => {
-    const { name, requestId, payload } = parseInput(requestSchema, data);
-    return { name, requestId: requestId.toLowerCase(), payload: parseInput(COMMANDS[name].schema, payload) };
+/** A valid request is authenticated along with its first reads. An invalid one is authenticated before its refusal. */
+const parseRequest = async (db, auth, data) => {
+    try {
+        const { name, requestId } = parseInput(requestSchema, data);
+        return { name, requestId: requestId.toLowerCase(), payload: parseInput(COMMANDS[name].schema, data.payload) };
+    } catch (error) {
+        await authenticateManager(createReader(db), auth, Date.now());
+        throw error;
+    }
 };
 
 const recordAuditEvents = async ({ reader, writes, manager, now, eventId }, request, audits, result) => {
@@ -79,7 +85,7 @@ export const executeCommand = async (db, { auth, data }) => {
     if (!auth) {
         throw new CommandError('session_expired', 'the request has no ID token');
     }
-    const request = parseRequest(data);
+    const request = await parseRequest(db, auth, data);
     const command = COMMANDS[request.name];
     if (command.isRecorded !== false) {
         return executeRecordedCommand(db, auth, request);

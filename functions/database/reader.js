@@ -3,7 +3,8 @@ import { chunk } from 'es-toolkit/array';
 import { decodeSnapshot } from '../domain/records.js';
 import { idSchema } from '../domain/schemas.js';
 
-const MAX_IN_VALUE_COUNT = 30;
+/** Firestore allows 100 filters and sort orders in a query, and counts every filter once for each `in` value. */
+const MAX_IN_VALUE_COUNT = 19;
 
 /**
  * Creates a reader of decoded records (`id` added, Timestamps as epoch milliseconds). Concurrent `get` calls share

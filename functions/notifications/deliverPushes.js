@@ -4,7 +4,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { Webhook } from 'standardwebhooks';
 import { decodeSnapshot } from '../domain/records.js';
-import { HOUR_MS } from '../domain/time.js';
+import { DAY_MS, HOUR_MS } from '../domain/time.js';
 
 const CONCURRENT_REQUEST_COUNT = 25;
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -12,6 +12,7 @@ const MAX_RUN_MS = 45_000;
 /** Longer than a request, so that a push in flight is not due. */
 const MIN_RETRY_DELAY_MS = 30_000;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
+const DELIVERED_LIFETIME_MS = 30 * DAY_MS;
 
 const PAYLOAD_FIELDS = ['employeeId', 'type', 'targetType', 'targetId', 'title', 'body', 'messageKey', 'params'];
 
@@ -63,7 +64,13 @@ const attemptDelivery = async (snapshot, webhook, getNow) => {
         return;
     }
     const outcome = await postPush(decodeSnapshot(snapshot), webhook).then(
-        () => ({ status: 'delivered', deliveredAt: new Date(getNow()), nextAttemptAt: null, lastError: null }),
+        () => ({
+            status: 'delivered',
+            deliveredAt: new Date(getNow()),
+            expiresAt: new Date(getNow() + DELIVERED_LIFETIME_MS),
+            nextAttemptAt: null,
+            lastError: null,
+        }),
         (error) => ({ lastError: error.cause?.message || error.message }),
     );
     if (outcome.lastError) {

@@ -1,11 +1,13 @@
 import { deriveId } from '../database/unitOfWork.js';
 import { renderMessage } from '../domain/messages/index.js';
 import { managerSchema, parseRecords } from '../domain/records.js';
+import { DAY_MS } from '../domain/time.js';
 
 /** @typedef {{type: string, targetType: string, targetId: string, messageKey: string, params: object}} Message */
 /** @typedef {import('../database/unitOfWork.js').UnitOfWork & {now: number, eventId: string, manager?: object}} EventContext */
 
 const MAX_QUERY_UNIT_COUNT = 30;
+const NOTIFICATION_LIFETIME_MS = 90 * DAY_MS;
 
 const listResponsibleManagers = async ({ db, reader }, { unitPath, employeeId }) => {
     if (!unitPath?.length) {
@@ -60,6 +62,7 @@ export const notifyManagers = async (context, record, message) => {
                 ...renderMessage(message.messageKey, message.params, locale),
                 read: false,
                 createdAt: new Date(now),
+                expiresAt: new Date(now + NOTIFICATION_LIFETIME_MS),
             });
             if (employeeId) {
                 pushToEmployee(context, employeeId, message, locale);

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import { errors, jwtVerify } from 'jose';
 import { z } from 'zod';
 import { parseInput } from '../callables/callable.js';
@@ -7,6 +8,8 @@ import { MAX_MANAGER_UNIT_COUNT } from '../domain/limits.js';
 import { idSchema } from '../domain/schemas.js';
 
 const CLOCK_TOLERANCE_SECONDS = 30;
+/** A failure to fetch the provider's keys says nothing about the token. A bad HTTP response has the generic code. */
+const KEY_FETCH_ERROR_CODES = [errors.JOSEError.code, errors.JWKSInvalid.code, errors.JWKSTimeout.code];
 
 const requestSchema = z.object({
     provider: z.enum(['entra', 'google']),
@@ -23,8 +26,11 @@ const verifyIdToken = async ({ issuer, clientIds, keySet }, idToken, nonce) => {
         requiredClaims: ['exp', 'sub'],
         clockTolerance: CLOCK_TOLERANCE_SECONDS,
     }).catch((error) => {
-        const isRefusal = error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout);
-        throw isRefusal ? new CommandError('invalid_token', `idToken failed verification: ${error.code}`) : error;
+        if (!(error instanceof errors.JOSEError) || KEY_FETCH_ERROR_CODES.includes(error.code)) {
+            throw error;
+        }
+        logger.warn('ID token refused', { code: error.code, claim: error.claim });
+        throw new CommandError('invalid_token', `idToken failed verification: ${error.code}`);
     });
     if (payload.nonce !== nonce) {
         throw new CommandError('invalid_token', 'the nonce claim of idToken does not match nonce');

@@ -13,11 +13,12 @@ export const createEntraProvider = ({ tenantId, clientIds, issuer, jwksUrl }) =>
     if (!tenantId || clientIds.length === 0) {
         return null;
     }
+    const tenantIssuers = [issuer, `https://sts.windows.net/${tenantId}/`];
     const getIdentity = (claims) => {
         const loginEmail = claims.upn ?? claims.preferred_username;
         // A guest authenticates at another provider (`idp`), and has `acct` 1 when that optional claim is configured.
         const isGuest =
-            (claims.idp ?? claims.iss) !== claims.iss || Number(claims.acct) === 1 || /#EXT#/i.test(loginEmail);
+            !tenantIssuers.includes(claims.idp ?? issuer) || Number(claims.acct) === 1 || /#EXT#/i.test(loginEmail);
         return claims.tid === tenantId && claims.oid && !isGuest
             ? { subject: `${claims.tid}/${claims.oid}`, loginEmail }
             : null;
@@ -30,8 +31,9 @@ export const createGoogleProvider = ({ hostedDomain, clientIds, issuer, jwksUrl 
     if (!hostedDomain || clientIds.length === 0) {
         return null;
     }
+    // Google documents `email_verified` both as a boolean and as a string.
     const getIdentity = (claims) =>
-        claims.hd === hostedDomain && claims.email_verified === true
+        claims.hd === hostedDomain && [true, 'true'].includes(claims.email_verified)
             ? { subject: claims.sub, loginEmail: claims.email }
             : null;
     return { issuer, clientIds, keySet: createRemoteJWKSet(new URL(jwksUrl)), getIdentity };
