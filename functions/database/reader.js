@@ -19,7 +19,8 @@ export const createReader = (db, transaction) => {
     );
 
     /** @type {(collection: string, id: *) => Promise<?object>} Null when the record is missing or `id` is not an id. */
-    const get = async (collection, id) => (idSchema.safeParse(id).success ? loader.load(`${collection}/${id}`) : null);
+    const get = async (collection, id) =>
+        idSchema.safeParse(id).success && id.isWellFormed() ? loader.load(`${collection}/${id}`) : null;
 
     /** @type {(collection: string, ids: string[]) => Promise<object[]>} The records that exist. */
     const getMany = async (collection, ids) =>
