@@ -65,9 +65,15 @@ module.exports = {
         'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     },
     overrides: [
-        { files: ['*.cjs', 'bench/**', 'dev/**', 'functions/**', 'scripts/**', 'test/**'], env: { node: true } },
+        {
+            files: ['*.cjs', 'bench/**', 'dev/**', 'functions/**', 'operator/**', 'scripts/**', 'test/**'],
+            env: { node: true },
+        },
         { files: ['bench/**', 'dev/**', 'scripts/**', 'test/e2e/**'], env: { browser: true } },
-        { files: ['index.js', 'functions/**', 'src/adapters/**'], rules: restrictImports([DEV_IMPORTS]) },
+        {
+            files: ['index.js', 'functions/**', 'operator/**', 'src/adapters/**'],
+            rules: restrictImports([DEV_IMPORTS]),
+        },
         {
             files: ['src/**'],
             excludedFiles: ['src/adapters/**'],

@@ -6,7 +6,7 @@ import { evaluateAttendance, isInProgress } from '../domain/attendance/lateness.
 import { locationSchema, parseRecords, shiftSchema } from '../domain/records.js';
 import { MINUTE_MS } from '../domain/time.js';
 import { getLocationUnitPath, getPolicy } from '../scope/access.js';
-import { filterPublishedShifts, loadHolderRecords } from './queries.js';
+import { filterShiftsByInterval, loadHolderRecords } from './queries.js';
 
 /** Shifts that ended this recently are evaluated too, so a few missed runs lose nothing. */
 const LOOKBACK_MS = 10 * MINUTE_MS;
@@ -71,7 +71,7 @@ const listStaff = (attendances, now) =>
 const loadSelection = async ({ db, reader }, { now, filter, shiftIds = [] }) => {
     const getQuery = (collection) => (filter ? db.collection(collection).where(...filter) : db.collection(collection));
     const [recentShifts, currentLateness, statuses] = await Promise.all([
-        reader.list(filterPublishedShifts(getQuery('shifts'), { start: now - LOOKBACK_MS, end: now })),
+        reader.list(filterShiftsByInterval(getQuery('shifts'), { start: now - LOOKBACK_MS, end: now })),
         reader.list(getQuery('lateness').where('isCurrent', '==', true)),
         reader.list(getQuery('locationStatuses')),
     ]);

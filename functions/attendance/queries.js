@@ -10,10 +10,14 @@ import { DAY_MS, getLocalDate, HOUR_MS } from '../domain/time.js';
 
 const MAX_PERIOD_MS = 2 * DAY_MS;
 
-/** @type {(shiftsQuery: FirebaseFirestore.Query, interval: {start: number, end: number}) => FirebaseFirestore.Query} */
-export const filterPublishedShifts = (shiftsQuery, { start, end }) =>
+/**
+ * The result includes drafts: with `isPublished` in these indexes, publishing a large week would exceed the size limit
+ * of a commit.
+ *
+ * @type {(shiftsQuery: FirebaseFirestore.Query, interval: {start: number, end: number}) => FirebaseFirestore.Query}
+ */
+export const filterShiftsByInterval = (shiftsQuery, { start, end }) =>
     shiftsQuery
-        .where('isPublished', '==', true)
         .where('end', '>', new Date(start))
         // This bound keeps the index scan from running through every future shift.
         .where('end', '<=', new Date(end + MAX_SHIFT_HOURS * HOUR_MS))
@@ -45,12 +49,16 @@ const loadPeriodRecords = async ({ db, reader }, shifts) => {
                     shiftsByEmployee.get(id).some(({ start }) => clockIn < start - MAX_SHIFT_GAP_MS),
             );
     const otherShifts = await reader.listWhereIn(
-        filterPublishedShifts(db.collection('shifts'), interval),
+        filterShiftsByInterval(db.collection('shifts'), interval),
         'employeeId',
         employeeIds.filter(hasEarlyOpenEntry),
     );
     const allShiftsByEmployee = groupByEmployee(
-        unionBy(shifts, parseRecords(shiftSchema, otherShifts), ({ id }) => id),
+        unionBy(
+            shifts,
+            parseRecords(shiftSchema, otherShifts).filter(({ isPublished }) => isPublished),
+            ({ id }) => id,
+        ),
     );
     return shifts.map(({ id, employeeId }) => [
         id,

@@ -7,7 +7,7 @@ import { timesheetEntrySchema } from '../domain/attendance/records.js';
 import { parseRecords } from '../domain/records.js';
 import { notifyManagers } from '../notifications/notify.js';
 import { planUpdates } from './planUpdates.js';
-import { filterPublishedShifts } from './queries.js';
+import { filterShiftsByInterval } from './queries.js';
 
 const CONCURRENT_LOCATION_COUNT = 10;
 
@@ -93,14 +93,14 @@ export const synchronizeAttendance = async (db, selection) => {
 export const handleEntryChange = async ({ db, before, after, now }) => {
     const listShifts = (entry) =>
         createReader(db).list(
-            filterPublishedShifts(
+            filterShiftsByInterval(
                 db.collection('shifts').where('employeeId', '==', entry.employeeId),
                 getEntryInterval(entry),
             ),
         );
     const shifts = (await Promise.all(parseRecords(timesheetEntrySchema, [before, after]).map(listShifts)))
         .flat()
-        .filter(({ start }) => start <= now);
+        .filter(({ isPublished, start }) => isPublished && start <= now);
     for (const [locationId, locationShifts] of Object.entries(groupBy(shifts, (shift) => shift.locationId))) {
         await synchronizeAttendance(db, {
             now,

@@ -9,12 +9,11 @@ import { managerSchema } from '../domain/records.js';
  * @type {(reader: object, auth: ?{uid: string, token: object}, now: number) => Promise<object>}
  */
 export const authenticateManager = async (reader, auth, now) => {
-    const record = await reader.get('managers', auth?.uid);
-    const manager = managerSchema.safeParse(record).data;
+    const manager = managerSchema.safeParse(await reader.get('managers', auth?.uid)).data;
     const isValid =
         manager?.active &&
         isEqual(manager.unitIds, auth.token.unitIds) &&
-        auth.token.auth_time * 1000 >= (record.sessionsRevokedAt ?? 0) &&
+        auth.token.auth_time * 1000 >= manager.sessionsRevokedAt &&
         now < (auth.token.auth_time + MAX_SESSION_SECONDS) * 1000;
     if (!isValid) {
         throw new CommandError('session_expired', 'the session is missing, expired or revoked');

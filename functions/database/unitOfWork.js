@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { CommandError } from '../domain/CommandError.js';
+import { SAVE_BATCH_SIZE } from '../domain/limits.js';
 import { createReader } from './reader.js';
 
 const MAX_ATTEMPT_COUNT = 10;
@@ -46,6 +47,7 @@ export const runUnitOfWork = (db, work) =>
             throw isCommitTooLarge(error)
                 ? new CommandError('limit_exceeded', 'the changed documents and index entries exceed 10 MiB', {
                       field: 'payload',
+                      limit: SAVE_BATCH_SIZE,
                   })
                 : error;
         });

@@ -14,17 +14,17 @@ const isAwaitingDecision = (record) => record?.status === 'pending' && record.un
  *
  * @type {(change: object, schema: import('zod').ZodType, buildMessage: Function) => Promise<void>}
  */
-export const announceArrival = async ({ db, before, after, now }, schema, buildMessage) => {
+export const announceArrival = async ({ db, collection, id, before, after, now }, schema, buildMessage) => {
     const request = schema.safeParse(after).data;
     if (isAwaitingDecision(request) && !isAwaitingDecision(schema.safeParse(before).data)) {
         const manager = { id: after.submittedBy ?? after.requestedBy };
-        await runUnitOfWork(db, async (unitOfWork) =>
-            announceRequest(
-                { ...unitOfWork, manager, now },
-                request,
-                await buildMessage(request, 'requested', unitOfWork.reader),
-            ),
-        );
+        await runUnitOfWork(db, async (unitOfWork) => {
+            // A late event can follow the decision or the withdrawal.
+            if (isAwaitingDecision(await unitOfWork.reader.get(collection, id))) {
+                const message = await buildMessage(request, 'requested', unitOfWork.reader);
+                await announceRequest({ ...unitOfWork, manager, now }, request, message);
+            }
+        });
     }
 };
 

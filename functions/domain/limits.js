@@ -1,5 +1,7 @@
 export const MAX_WEEK_SHIFT_COUNT = 5000;
 export const MAX_OPERATION_COUNT = 5000;
+/** This many changed shifts, with their index entries, fit in the 10 MiB of a Firestore commit. */
+export const SAVE_BATCH_SIZE = 1000;
 /** A whole day, including the extra hour of a daylight-saving change. Range queries on `start` rely on this bound. */
 export const MAX_SHIFT_HOURS = 25;
 export const MAX_ROLE_LENGTH = 60;

@@ -37,6 +37,7 @@ export const managerSchema = scopedRecordSchema.extend({
     employeeId: withDefault(z.string()),
     employeeName: withDefault(z.string(), ''),
     loginEmail: withDefault(z.string(), ''),
+    sessionsRevokedAt: withDefault(z.number(), 0),
     unitIds: z.array(z.string()),
     active: withDefault(z.boolean(), true),
     locale: z.string().nullable().catch(null),

@@ -18,7 +18,11 @@ export const useEmployeeMonth = (employeeId, monthStart) => {
     const policies = useSubscription(POLICIES_QUERY);
     const locations = useLocations();
     const records = useMemo(
-        () => ({ shifts: shifts.data ?? [], entries: entries.data ?? [], leaveRequests: leaveRequests.data ?? [] }),
+        () => ({
+            shifts: shifts.data?.filter(({ isPublished }) => isPublished) ?? [],
+            entries: entries.data ?? [],
+            leaveRequests: leaveRequests.data ?? [],
+        }),
         [shifts.data, entries.data, leaveRequests.data],
     );
     return { records, policies: policies.data, queries: [shifts, entries, leaveRequests, policies, locations] };

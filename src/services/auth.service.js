@@ -18,7 +18,12 @@ export const authenticateWithProvider = async (provider) => {
     const { customToken } = await callFunction('exchangeIdToken', { provider, idToken, nonce });
     const { user } = await signInWithCustomToken(firebase.auth, customToken);
     const { claims } = await user.getIdTokenResult();
-    return { managerId: user.uid, unitIds: claims.unitIds, authenticatedAt: Date.now() };
+    return {
+        managerId: user.uid,
+        unitIds: claims.unitIds,
+        authenticatedAt: Date.now(),
+        serverAuthenticatedAt: claims.auth_time * 1000,
+    };
 };
 
 /** @type {() => Promise<void>} */

@@ -23,7 +23,7 @@ export const getEmployeeMonthQueries = (employeeId, monthStart) => {
         shifts: {
             collection: 'shifts',
             isScoped: true,
-            where: [['isPublished', '==', true], ...getRangeFilters('start')],
+            where: getRangeFilters('start'),
             schema: shiftSchema,
         },
         entries: { collection: 'timesheetEntries', where: getRangeFilters('clockIn'), schema: timesheetEntrySchema },

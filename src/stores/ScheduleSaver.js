@@ -1,5 +1,5 @@
 import { CommandError } from '@smena/functions/domain/CommandError';
-import { MAX_OPERATION_COUNT } from '@smena/functions/domain/limits';
+import { MAX_OPERATION_COUNT, SAVE_BATCH_SIZE } from '@smena/functions/domain/limits';
 import { composeChanges, rebaseChanges } from '@smena/functions/domain/schedule/changes';
 import { partition } from 'es-toolkit/array';
 import { v4 as createUuid } from 'uuid';
@@ -83,12 +83,13 @@ export class ScheduleSaver {
     }
 
     createRequest({ changes, isPublishRequested }, version) {
-        const remainingChanges = changes.slice(MAX_OPERATION_COUNT);
+        const batchSize = isPublishRequested ? MAX_OPERATION_COUNT : SAVE_BATCH_SIZE;
+        const remainingChanges = changes.slice(batchSize);
         updateEdits(this.scheduleId, {
             request: {
                 requestId: createUuid(),
                 version,
-                changes: changes.slice(0, MAX_OPERATION_COUNT),
+                changes: changes.slice(0, batchSize),
                 isPublication: isPublishRequested,
             },
             changes: remainingChanges,

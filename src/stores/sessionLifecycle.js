@@ -19,6 +19,7 @@ const sessionSchema = z.object({
     managerId: z.string(),
     unitIds: z.array(z.string()).min(1),
     authenticatedAt: z.number(),
+    serverAuthenticatedAt: z.number().catch(0),
 });
 
 let pendingTeardown = Promise.resolve();
@@ -42,7 +43,11 @@ const watchRevocation = (session) => {
     const subscription = getSubscription(getManagerQuery(session.managerId));
     return subscription.subscribe(() => {
         const { data: manager, isLive } = subscription.getState();
-        if (isLive && !(manager?.active && isEqual(manager.unitIds, session.unitIds))) {
+        const isRevoked =
+            !manager?.active ||
+            !isEqual(manager.unitIds, session.unitIds) ||
+            manager.sessionsRevokedAt > session.serverAuthenticatedAt;
+        if (isLive && isRevoked) {
             endSession('expired');
         }
     });

@@ -1,6 +1,6 @@
-import { useContext, useEffect, useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { getServices } from '../../context/appServices';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
@@ -26,7 +26,6 @@ const CameraOverlay = ({ title, renderView, footer, fallback, onClose }) => {
     const [isTorchOn, setIsTorchOn] = useState(false);
     const [hasFailed, setHasFailed] = useState(false);
     const isUnavailable = access === 'denied' || hasFailed;
-    useEffect(() => Keyboard.dismiss(), []);
 
     const handleError = (error) => {
         console.warn('camera failed', error.message);
