@@ -1,4 +1,5 @@
 // Applications for open shifts, and swap requests.
+import { sortBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { CommandError } from './CommandError.js';
 import { decisionFields } from './decisions.js';
@@ -24,6 +25,8 @@ export const shiftApplicationSchema = scopedRecordSchema.extend({
     employeeId: idSchema,
     employeeName: withDefault(z.string(), ''),
     status: z.enum(['pending', 'accepted', 'rejected']),
+    /** The ShiftProblem for which an edit of the schedule rejected it. */
+    shiftProblem: withDefault(z.string()),
 });
 
 export const swapRequestSchema = scopedRecordSchema.extend({
@@ -41,6 +44,9 @@ export const swapRequestSchema = scopedRecordSchema.extend({
     toEmployeeName: withDefault(z.string(), ''),
     status: z.enum(['pending', 'approved', 'rejected']),
 });
+
+/** @type {(swaps: object[]) => object[]} The earliest shift first. */
+export const sortSwaps = (swaps) => sortBy(swaps, [({ fromShift }) => fromShift?.start ?? 0]);
 
 /** @type {(shift: ?object, expectedHolderId: ?string, now: number) => ?ShiftProblem} Why `shift` cannot change hands. */
 export const findShiftProblem = (shift, expectedHolderId, now) => {

@@ -31,6 +31,6 @@ export const planAssignments = (context, assignments) =>
  */
 export const commitAssignments = async (context, assignments, notifiedEmployeeIds) => {
     const edits = await planAssignments(context, assignments);
-    await commitScheduleEdits(context, edits, { notifiedEmployeeIds, checksDrafts: true });
+    await commitScheduleEdits(context, edits, { notifiedEmployeeIds, isDecision: true });
     return edits.map(({ schedule }) => schedule.id);
 };

@@ -1,5 +1,7 @@
 // The only code that changes a schedule's shifts: plan an edit, then commit it.
+import { difference } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
+import { settleClosedShifts } from '../decisions/applications.js';
 import { CommandError } from '../domain/CommandError.js';
 import { parseRecords, shiftSchema } from '../domain/records.js';
 import { listAffectedEmployeeIds } from '../domain/schedule/changes.js';
@@ -76,24 +78,28 @@ const encodeShift = (schedule, shift) => ({
 
 /**
  * Writes `edits` (at most one per schedule) and increments each version. An edit of a published week is refused
- * with `blocking_conflicts` if it adds one, and is announced to the people affected.
+ * with `blocking_conflicts` if it adds one, is announced to the people affected, and answers the applicants of shifts
+ * that are no longer open.
  *
  * @param {import('../commands/executeCommand.js').CommandContext} context
  * @param {ScheduleEdit[]} edits
  * @param {object} [options]
  * @param {string[]} [options.notifiedEmployeeIds] People to whom the caller sends its own push.
- * @param {boolean} [options.checksDrafts] Also refuses a blocking conflict that is added to a draft.
+ * @param {boolean} [options.isDecision] A decision on a request, which checks and answers applicants in a draft too.
  * @returns {Promise<void>}
  */
-export const commitScheduleEdits = async (context, edits, { notifiedEmployeeIds = [], checksDrafts = false } = {}) => {
+export const commitScheduleEdits = async (context, edits, { notifiedEmployeeIds = [], isDecision = false } = {}) => {
     for (const edit of edits) {
         const { schedule, changes } = edit;
-        if ((schedule.isPublished || checksDrafts) && changes.length > 0) {
+        if ((schedule.isPublished || isDecision) && changes.length > 0) {
             assertNoBlockingConflicts(schedule, await findEditConflicts(context, edit, edits));
-        }
-        if (schedule.isPublished && changes.length > 0) {
-            const employeeIds = listAffectedEmployeeIds(changes).filter((id) => !notifiedEmployeeIds.includes(id));
-            await announceSchedule(context, schedule, 'changed', employeeIds);
+            const acceptedShiftIds = await settleClosedShifts(context, changes, isDecision);
+            if (schedule.isPublished) {
+                const employeeIds = listAffectedEmployeeIds(
+                    changes.filter(({ shiftId }) => !acceptedShiftIds.has(shiftId)),
+                );
+                await announceSchedule(context, schedule, 'changed', difference(employeeIds, notifiedEmployeeIds));
+            }
         }
         writeNextVersion(context, schedule);
         for (const { shiftId, after } of changes) {

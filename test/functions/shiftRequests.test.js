@@ -69,16 +69,23 @@ describe('open shifts', () => {
         expect(await listHolderIds(shift)).toEqual([outcomes[0].reason ? luka.id : ana.id]);
     });
 
-    test('applications for a filled or deleted shift cannot be picked, and can be closed', async () => {
-        const [filledShift, deletedShift] = [buildOpenShift(), buildOpenShift(DATES[1])];
-        const schedule = await publishWeek(filledShift, deletedShift);
+    test.each([
+        ['a published week answers them', true],
+        ['a draft leaves them to be closed', false],
+    ])('applications for a filled, closed or deleted shift cannot be picked, and %s', async (_name, isPublished) => {
+        const [filledShift, deletedShift, closedShift] = DATES.slice(0, 3).map(buildOpenShift);
+        const shifts = [filledShift, deletedShift, closedShift];
+        const schedule = await createSchedule(locations.north, DATES[0], shifts, { isPublished });
+        await createApplication(filledShift, luka);
         const applicationIds = {
             reassigned: await createApplication(filledShift, ana),
             deleted: await createApplication(deletedShift, djordje),
+            closed: await createApplication(closedShift, georgi),
         };
         const operations = [
             { type: 'update', shiftId: filledShift.id, changes: { employeeId: luka.id } },
             { type: 'delete', shiftId: deletedShift.id },
+            { type: 'update', shiftId: closedShift.id, changes: { isOpen: false } },
         ];
         await runAsLocal('saveSchedule', { ...schedule, operations });
         for (const [problem, applicationId] of Object.entries(applicationIds)) {
@@ -87,15 +94,26 @@ describe('open shifts', () => {
                 problem,
             });
         }
-        await runAsLocal('closeApplications', { shiftId: deletedShift.id });
-        expect(await listPushKeys(djordje)).toEqual(['requests.application.rejected']);
+        for (const { id } of isPublished ? [] : shifts) {
+            await runAsLocal('closeApplications', { shiftId: id });
+        }
+        expect(await Promise.all([luka, ana, djordje, georgi].map(listPushKeys))).toEqual([
+            ['requests.application.accepted'],
+            ...Array(3).fill(['requests.application.rejected']),
+        ]);
     });
 
     test('a shift of another unit is closed to every command', async () => {
         const shift = buildOpenShift();
         await createPublishedSchedule(locations.south, DATES[0], [shift]);
         const payload = { shiftId: shift.id, applicationId: await createApplication(shift, ana), employeeId: ana.id };
-        for (const name of ['assignOpenShift', 'rankApplicants', 'closeApplications', 'coverShift']) {
+        for (const name of [
+            'assignOpenShift',
+            'rankApplicants',
+            'closeApplications',
+            'coverShift',
+            'listFrequentHolders',
+        ]) {
             await expect(runAsLocal(name, payload)).rejects.toMatchObject({ reason: 'out_of_scope' });
         }
     });
@@ -197,6 +215,21 @@ test('each swap and application from the company backend notifies the responsibl
         'Ana Jović asks to swap',
         'Luka Petrović applied for an open shift',
     ]);
+});
+
+test('listFrequentHolders counts published shifts of the same local times and role, across a clock change', async () => {
+    const buildMorning = (date, employee, fields) => buildShift(date, '06:00-14:00', employee, fields);
+    for (const date of ['2021-03-15', '2021-03-22']) {
+        await createPublishedSchedule(locations.north, date, [
+            buildMorning(date, ana),
+            buildMorning(date, luka, { role: 'Cook' }),
+            buildMorning(date, date === '2021-03-15' ? djordje : marko),
+        ]);
+    }
+    await createSchedule(locations.north, '2021-03-08', [buildMorning('2021-03-08', djordje)]);
+    const shift = buildOpenShift('2021-03-29');
+    await createPublishedSchedule(locations.north, '2021-03-29', [shift]);
+    expect(await runAsLocal('listFrequentHolders', { shiftId: shift.id })).toEqual({ employeeIds: [ana.id] });
 });
 
 describe('coverShift', () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildShiftAudit, listPendingApplications, settleApplications } from '../../decisions/applications.js';
+import { buildShiftAudit, listPendingApplications } from '../../decisions/applications.js';
 import { assertUndecided } from '../../domain/decisions.js';
 import { listEmployeeIds } from '../../domain/schedule/changes.js';
 import { idSchema } from '../../domain/schemas.js';
@@ -19,14 +19,13 @@ export default {
         const { locationId, unitPath, employeeName } = await deriveApplicationFields(reader, application);
         assertNoShiftProblem(shiftId, locationId ? null : 'deleted');
         assertInScope(manager, unitPath, 'shiftApplications', applicationId);
+        assertNoShiftProblem(shiftId, application.status === 'rejected' ? application.shiftProblem : null);
         assertUndecided(application);
         const shift = await loadShift(reader, shiftId);
         assertNoShiftProblem(shiftId, findOpenShiftProblem(shift, now));
 
-        const applications = await listPendingApplications(context, shiftId);
-        const applicantIds = listEmployeeIds(applications);
-        await commitAssignments(context, [{ shift, employeeId }], applicantIds);
-        await settleApplications(context, applications, shift, employeeId);
+        const applicantIds = listEmployeeIds(await listPendingApplications(context, [shiftId]));
+        await commitAssignments(context, [{ shift, employeeId }], []);
         return { audit: await buildShiftAudit(context, shift, applicantIds, { toEmployeeName: employeeName }) };
     },
 };

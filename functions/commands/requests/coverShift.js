@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { buildShiftAudit, listPendingApplications, settleApplications } from '../../decisions/applications.js';
+import { buildShiftAudit } from '../../decisions/applications.js';
 import { approveLeave, buildLeaveAudit, buildLeaveRequest } from '../../decisions/leaveRequests.js';
 import { listLeaveOpenings } from '../../decisions/leaveShifts.js';
 import { buildLeaveMessage } from '../../decisions/messages.js';
-import { listEmployeeIds } from '../../domain/schedule/changes.js';
 import { dateSchema, idSchema, withDefault } from '../../domain/schemas.js';
 import { assertNoShiftProblem, findShiftProblem } from '../../domain/shiftRequests.js';
 import { getLocalDate } from '../../domain/time.js';
@@ -63,10 +62,8 @@ export default {
                 start: getLocalDate(shift.start, location.timezone),
                 end: sickLeaveEnd,
             }));
-        const applications = employeeId ? await listPendingApplications(context, shiftId) : [];
-        const notifiedIds = listEmployeeIds([...applications, sickLeave && shift]);
-        await commitAssignments(context, [{ shift, employeeId }, ...(sickLeave?.openings ?? [])], notifiedIds);
-        await settleApplications(context, applications, shift, employeeId);
+        const assignments = [{ shift, employeeId }, ...(sickLeave?.openings ?? [])];
+        await commitAssignments(context, assignments, sickLeave ? [holderId] : []);
 
         const shiftAudit = await buildShiftAudit(context, shift, [holderId, employeeId], {
             fromEmployeeName: await getEmployeeName(reader, holderId),

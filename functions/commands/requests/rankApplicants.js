@@ -17,7 +17,7 @@ export default {
     execute: async (context, { shiftId }) => {
         const [shift, applications] = await Promise.all([
             requireRecord(context.reader, 'shifts', shiftId, shiftSchema),
-            listPendingApplications(context, shiftId),
+            listPendingApplications(context, [shiftId]),
         ]);
         const schedule = await requireSchedule(context, parseScheduleId(shift.scheduleId));
         const applicantIds = listEmployeeIds(applications);
