@@ -26,8 +26,14 @@ const clockInEmployee = async ({ db, now, employee }) => {
 const clockOutEmployee = async ({ db, now, employee }) =>
     `${getFullName(employee)} ${(await recordClockOut(db, { employeeId: employee.id }, now)) ? 'clocked out' : 'is not clocked in'}.`;
 
+const deactivateEmployee = async ({ db, employee }) => {
+    await db.doc(`employees/${employee.id}`).update({ active: false });
+    return `${getFullName(employee)} left the company.`;
+};
+
 export default [
     { label: 'The chosen employee clocks in', run: clockInEmployee },
     { label: 'The chosen employee clocks out', run: clockOutEmployee },
     { label: 'Someone who is late clocks in', run: clockInLatePerson },
+    { label: 'The chosen employee leaves the company', run: deactivateEmployee },
 ];

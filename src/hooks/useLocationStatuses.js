@@ -1,4 +1,4 @@
-import { countStaff } from '@smena/functions/domain/attendance/lateness';
+import { countStaff, separateClockedOut } from '@smena/functions/domain/attendance/lateness';
 import { orderBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ const EMPTY_STATUS = { ...countStaff([]), staff: [] };
 const CONDITIONS = [
     { key: 'absent', tone: 'danger', icon: 'user-x', severity: 2, getCount: ({ absent }) => absent },
     { key: 'late', tone: 'warning', icon: 'clock', severity: 1, getCount: ({ late }) => late },
+    { key: 'clockedOut', tone: 'info', icon: 'log-out', severity: 0, getCount: ({ clockedOut }) => clockedOut },
     {
         key: 'expected',
         tone: 'info',
@@ -31,7 +32,7 @@ export const useLocationStatuses = () => {
     const records = useMemo(() => {
         const statusesById = new Map(statuses.data?.map((status) => [status.id, status]));
         const addStatus = (location) => {
-            const status = statusesById.get(location.id) ?? EMPTY_STATUS;
+            const status = separateClockedOut(statusesById.get(location.id) ?? EMPTY_STATUS);
             const { key, getCount, ...condition } =
                 CONDITIONS.find((candidate) => candidate.getCount(status) > 0) ?? IDLE_CONDITION;
             return {

@@ -1,5 +1,6 @@
 import { bonusSchema } from '@smena/functions/domain/bonuses';
 import { executeCommand } from './command.service';
+import { executeDecision } from './decision.service';
 
 /** @typedef {import('./listener.service').QuerySpec} QuerySpec */
 
@@ -25,4 +26,4 @@ export const getBonusHistoryQuery = (employeeId) => ({ ...BONUS_HISTORY, where: 
 export const createBonus = (bonus) => executeCommand('createBonus', bonus);
 
 /** @type {(bonusIds: string[], decision: string) => Promise<object>} */
-export const decideBonuses = (bonusIds, decision) => executeCommand('decideBonuses', { bonusIds, decision });
+export const decideBonuses = (bonusIds, decision) => executeDecision('decideBonuses', { bonusIds, decision }, bonusIds);

@@ -1,5 +1,6 @@
 import { leaveBalanceSchema, leaveRequestSchema } from '@smena/functions/domain/leave';
 import { executeCommand } from './command.service';
+import { executeDecision } from './decision.service';
 
 /** @typedef {import('./listener.service').QuerySpec} QuerySpec */
 
@@ -52,7 +53,8 @@ export const getLeavePreviewQuery = ({ employeeId, start, end }) => ({
 export const createLeaveRequest = (request) => executeCommand('createLeaveRequest', request);
 
 /** @type {(payload: {leaveRequestId: string, decision: string, comment?: string, allowOverBalance?: boolean}) => Promise<object>} */
-export const decideLeaveRequest = (payload) => executeCommand('decideLeaveRequest', payload);
+export const decideLeaveRequest = (payload) => executeDecision('decideLeaveRequest', payload, [payload.leaveRequestId]);
 
 /** @type {(leaveRequestId: string) => Promise<object>} */
-export const cancelLeaveRequest = (leaveRequestId) => executeCommand('cancelLeaveRequest', { leaveRequestId });
+export const cancelLeaveRequest = (leaveRequestId) =>
+    executeDecision('cancelLeaveRequest', { leaveRequestId }, [leaveRequestId]);

@@ -1,5 +1,6 @@
 import { renderMessage } from '@smena/functions/domain/messages/index';
 import { withDefault } from '@smena/functions/domain/schemas';
+import { chunk } from 'es-toolkit/array';
 import { collection, doc, getDocsFromServer, limit, query, updateDoc, where, writeBatch } from 'firebase/firestore';
 import { z } from 'zod';
 import { getServices } from '../context/appServices';
@@ -7,6 +8,7 @@ import { getSubscription } from './subscription.service';
 
 const UNREAD_LIMIT = 20;
 const MARK_BATCH_SIZE = 400;
+const MAX_IN_VALUE_COUNT = 30;
 const UNREAD_FILTER = ['read', '==', false];
 
 const notificationSchema = z.object({
@@ -46,12 +48,11 @@ export const getNotificationText = ({ messageKey, params, title, body }, locale)
 export const markNotificationRead = (managerId, notificationId) =>
     updateDoc(doc(getServices().firebase.db, getCollectionPath(managerId), notificationId), { read: true });
 
-/** @type {(managerId: string) => Promise<void>} Includes those that no screen has loaded. */
-export const markAllNotificationsRead = async (managerId) => {
+const markMatchesRead = async (managerId, filters) => {
     const { db } = getServices().firebase;
     const unreadQuery = query(
         collection(db, getCollectionPath(managerId)),
-        where(...UNREAD_FILTER),
+        ...[UNREAD_FILTER, ...filters].map((filter) => where(...filter)),
         limit(MARK_BATCH_SIZE),
     );
     let page;
@@ -61,6 +62,16 @@ export const markAllNotificationsRead = async (managerId) => {
         page.forEach(({ ref }) => batch.update(ref, { read: true }));
         await batch.commit();
     } while (page.size === MARK_BATCH_SIZE);
+};
+
+/** @type {(managerId: string) => Promise<void>} Includes those that no screen has loaded. */
+export const markAllNotificationsRead = (managerId) => markMatchesRead(managerId, []);
+
+/** @type {(managerId: string, targetIds: string[]) => Promise<void>} */
+export const markTargetNotificationsRead = async (managerId, targetIds) => {
+    await Promise.all(
+        chunk(targetIds, MAX_IN_VALUE_COUNT).map((ids) => markMatchesRead(managerId, [['targetId', 'in', ids]])),
+    );
 };
 
 /** @type {(managerId: string, onNotification: (notification: object) => void) => () => void} Reports each later arrival once. */

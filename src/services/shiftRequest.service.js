@@ -1,6 +1,7 @@
 import { shiftSchema } from '@smena/functions/domain/records';
 import { shiftApplicationSchema, swapRequestSchema } from '@smena/functions/domain/shiftRequests';
-import { executeCommand } from './command.service';
+import { compact } from 'es-toolkit/array';
+import { executeDecision } from './decision.service';
 
 /** @typedef {import('./listener.service').QuerySpec} QuerySpec */
 /** @typedef {import('../hooks/useCommandQuery').CommandSpec} CommandSpec */
@@ -27,19 +28,27 @@ export const getSwapQuery = (id) => ({ ...SWAPS, id });
 /** @type {(shiftId: string) => CommandSpec} */
 export const getApplicantRankingQuery = (shiftId) => ({ name: 'rankApplicants', payload: { shiftId } });
 
+/** @type {(shiftId: string) => CommandSpec} */
+export const getFrequentHoldersQuery = (shiftId) => ({ name: 'listFrequentHolders', payload: { shiftId } });
+
 /** @type {(swapRequestId: string) => CommandSpec} */
 export const getSwapPreviewQuery = (swapRequestId) => ({ name: 'previewSwap', payload: { swapRequestId } });
 
-/** @type {(applicationId: string) => Promise<object>} */
-export const assignOpenShift = (applicationId) => executeCommand('assignOpenShift', { applicationId });
+/** @type {(application: {id: string, shiftId: string}) => Promise<object>} */
+export const assignOpenShift = ({ id, shiftId }) =>
+    executeDecision('assignOpenShift', { applicationId: id }, [shiftId]);
 
 /** @type {(shiftId: string) => Promise<object>} */
-export const closeApplications = (shiftId) => executeCommand('closeApplications', { shiftId });
+export const closeApplications = (shiftId) => executeDecision('closeApplications', { shiftId }, [shiftId]);
 
 /** @type {(swapRequestId: string, decision: string) => Promise<object>} */
 export const decideSwapRequest = (swapRequestId, decision) =>
-    executeCommand('decideSwapRequest', { swapRequestId, decision });
+    executeDecision('decideSwapRequest', { swapRequestId, decision }, [swapRequestId]);
 
 /** @type {(shift: object, change: {employeeId?: string, sickLeaveEnd?: string}) => Promise<object>} */
 export const coverShift = (shift, change) =>
-    executeCommand('coverShift', { shiftId: shift.id, holderId: shift.employeeId, ...change });
+    executeDecision(
+        'coverShift',
+        { shiftId: shift.id, holderId: shift.employeeId, ...change },
+        compact([shift.id, shift.employeeId]),
+    );

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { findOverlappingEntry, findTimeViolation } from '../../functions/domain/attendance/entryRules.js';
-import { evaluateAttendance } from '../../functions/domain/attendance/lateness.js';
+import { countStaff, evaluateAttendance, separateClockedOut } from '../../functions/domain/attendance/lateness.js';
 import { buildTimesheet, formatDuration } from '../../functions/domain/attendance/timesheet.js';
 import { DEFAULT_POLICY } from '../../functions/domain/policy.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant, toInterval } from '../../functions/domain/time.js';
@@ -208,5 +208,20 @@ describe('buildTimesheet', () => {
         ]);
         expect(totals).toEqual({ scheduledMinutes: 32 * 60, workedMinutes: 469, lateCount: 1 });
         expect(buildJanuary(records, [{ id: 'unit', latenessGraceMinutes: 15 }]).lateCount).toBe(0);
+    });
+});
+
+test('someone who clocked out during their shift is not shown as present', () => {
+    const staff = [
+        { status: 'present', hasClockedOut: true },
+        { status: 'present', hasClockedOut: false },
+        { status: 'late', hasClockedOut: false },
+    ];
+    expect(separateClockedOut({ ...countStaff(staff), staff })).toMatchObject({
+        scheduled: 3,
+        present: 1,
+        clockedOut: 1,
+        late: 1,
+        staff: [{ status: 'clockedOut' }, { status: 'present' }, { status: 'late' }],
     });
 });

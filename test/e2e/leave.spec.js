@@ -45,6 +45,34 @@ test('five days against three remaining warn, approve to −2, and are refunded 
     await expect(page.getByLabel('Remaining: 3')).toBeVisible();
 });
 
+test('leave is approved in three taps from Home, the next request follows, and no notification stays unread', async ({
+    company,
+    openApp,
+}) => {
+    const { employees, managers } = company;
+    for (const [index, { id: employeeId }] of [employees.ana, employees.marko, employees.luka].entries()) {
+        await runCommand(managers.regional, 'createLeaveRequest', {
+            employeeId,
+            type: 'unpaid',
+            start: DATES[index],
+            end: DATES[index],
+        });
+    }
+    const page = await openApp(managers.local);
+    await expect(page.getByText('Unread')).toBeVisible();
+    await pressButton(page, 'Leave: 2');
+    await pressButton(page, /^Ana Jović/);
+    await pressButton(page, 'Approve');
+    await pressButton(page, 'Next request');
+    await expect(getButton(page, /^Luka Petrović/)).toBeVisible();
+    await pressButton(page, 'Reject');
+    await pressButton(page, 'Done');
+    await pressButton(page, 'Back');
+    await expect(page.getByText('No one is late')).toBeVisible();
+    await expect(page.getByText('Waiting for you')).toBeHidden();
+    await expect(page.getByText('Unread')).toBeHidden();
+});
+
 test('after a start in airplane mode the cached list opens, with Approve disabled', async ({ company, openApp }) => {
     await createLeave(company.employees.ana, DATES[0], DATES[4], { status: 'pending', comment: 'Wedding' });
     const page = await openApp(company.managers.local);

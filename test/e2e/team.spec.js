@@ -135,6 +135,9 @@ test('a manual entry is prefilled, refuses a clock-out before the clock-in, and 
     await pressButton(page, 'Delete');
     await enterPin(page);
     await expect(getButton(page, /No clock-in$/)).toBeVisible();
+    await openProfileAction(page, 'Activity');
+    await pressButton(page, /^A manual time entry was deleted/);
+    await expect(getButton(page, /No clock-in$/)).toBeVisible();
 });
 
 test('the calendar shows shifts and leave, biometrics close an entry, and five wrong PINs there sign out', async ({

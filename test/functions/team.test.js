@@ -1,5 +1,14 @@
-import { listRecords, readRecord, runCommand, waitUntil } from '../support/backend.js';
-import { buildShift, createCompany, createLeave, createSchedule, writeRecords } from '../support/company.js';
+import { announceDeactivation } from '../../functions/team/offboarding.js';
+import { db, listRecords, readRecord, runCommand, waitUntil } from '../support/backend.js';
+import {
+    buildShift,
+    createCompany,
+    createLeave,
+    createSchedule,
+    getRelativeWeekStart,
+    writeRecords,
+} from '../support/company.js';
+import { listPushKeys, readShift } from '../support/requests.js';
 
 const updateEmployee = (manager, employee, changes) =>
     runCommand(manager, 'updateEmployee', { employeeId: employee.id, changes });
@@ -66,4 +75,39 @@ test('the schedule check uses changed roles, weekly hours and weekdays until nul
 
     await updateEmployee(managers.local, employees.ana, { roles: null, weeklyHours: null, unavailableWeekdays: null });
     expect(await listConflictTypes()).toEqual([]);
+});
+
+test('a deactivation is announced once, and the manager opens the remaining published shifts in their scope', async () => {
+    const { locations, employees, managers } = await createCompany();
+    const { ana, georgi } = employees;
+    const shifts = [];
+    for (const [location, weekOffset, isPublished] of [
+        [locations.north, 1, true],
+        [locations.north, 2, true],
+        [locations.north, -1, true],
+        [locations.north, 3, false],
+        [locations.south, 4, true],
+    ]) {
+        const weekStart = getRelativeWeekStart(weekOffset);
+        shifts.push(buildShift(weekStart, '06:00-14:00', ana));
+        await createSchedule(location, weekStart, shifts.slice(-1), { isPublished });
+    }
+    const openShifts = ({ id }) => runCommand(managers.local, 'openFormerEmployeeShifts', { employeeId: id });
+    await expect(openShifts(ana)).rejects.toMatchObject({ reason: 'invalid_input', field: 'employeeId' });
+    await expect(openShifts(georgi)).rejects.toMatchObject({ reason: 'out_of_scope' });
+
+    await db.doc(`employees/${ana.id}`).update({ active: false });
+    for (const before of [ana, ana, employees.luka]) {
+        await announceDeactivation({ db, id: before.id, before, after: { ...before, active: false }, now: Date.now() });
+    }
+    expect(await listRecords(`managers/${managers.local.id}/notifications`)).toMatchObject([
+        { title: 'Ana Jović has left the company', targetType: 'employee', targetId: ana.id },
+    ]);
+
+    await openShifts(ana);
+    expect(await Promise.all(shifts.map(readShift))).toMatchObject([
+        ...Array(2).fill({ employeeId: null, isOpen: true }),
+        ...Array(3).fill({ employeeId: ana.id }),
+    ]);
+    expect(await listPushKeys(ana)).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import openFormerEmployeeShifts from './openFormerEmployeeShifts.js';
 import updateEmployee from './updateEmployee.js';
 
-export default { updateEmployee };
+export default { openFormerEmployeeShifts, updateEmployee };

@@ -91,3 +91,17 @@ export const countStaff = (staff) => {
         absent: countStatus('absent'),
     };
 };
+
+/**
+ * Who is at a location now. The stored `present` counts everyone who clocked in for a shift in progress; here those
+ * who have since clocked out get the status `clockedOut` and a count of their own.
+ *
+ * @type {(locationStatus: {present: number, staff: object[]}) => {present: number, clockedOut: number, staff: object[]}}
+ */
+export const separateClockedOut = (locationStatus) => {
+    const staff = locationStatus.staff.map((person) =>
+        person.hasClockedOut ? { ...person, status: 'clockedOut' } : person,
+    );
+    const clockedOut = staff.filter(({ hasClockedOut }) => hasClockedOut).length;
+    return { ...locationStatus, staff, clockedOut, present: locationStatus.present - clockedOut };
+};

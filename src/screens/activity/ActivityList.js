@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getLocalDate } from '@smena/functions/domain/time';
 import { lightFormat } from 'date-fns/lightFormat';
 import { groupBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,15 @@ const TARGET_ICONS = {
     timesheetEntry: 'clock',
 };
 
+/** A timesheet entry has no screen of its own, so it opens its month in the profile. */
+const getEventRoute = ({ targetType, targetId, employeeId, summary }, targets) =>
+    targetType === 'timesheetEntry'
+        ? [
+              'EmployeeProfile',
+              { employeeId, tabKey: 'timesheet', date: getLocalDate(summary.clockIn, summary.timeZone) },
+          ]
+        : targets.find(({ key }) => key === targetType)?.getRoute(targetId);
+
 /** Audit events, newest first, grouped by day. Other props go to the GroupedList. */
 const ActivityList = ({ events, ...listProps }) => {
     const { t } = useTranslation();
@@ -34,13 +44,13 @@ const ActivityList = ({ events, ...listProps }) => {
     const targets = useFeatureEntries('targets');
     const renderEvent = (event) => {
         const { title, details } = describeEvent(event, { t, locale, location: locationsById.get(event.locationId) });
-        const target = targets.find(({ key }) => key === event.targetType);
+        const route = getEventRoute(event, targets);
         return (
             <ListItem
                 icon={TARGET_ICONS[event.targetType] ?? 'activity'}
                 title={title}
                 subtitle={details.join('\n')}
-                onPress={target ? () => navigation.navigate(...target.getRoute(event.targetId)) : undefined}
+                onPress={route ? () => navigation.navigate(...route) : undefined}
             >
                 <AppText variant="caption" tone="tertiary">
                     {joinDetails(

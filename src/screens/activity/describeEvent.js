@@ -81,6 +81,10 @@ export const EVENT_DESCRIBERS = {
         'employeeUpdated',
         ...changes.map((change) => describeFieldChange(change, context)),
     ],
+    openFormerEmployeeShifts: ({ openedShiftCount }, { t }) => [
+        'remainingShiftsOpened',
+        t('activity.openedShifts', { number: openedShiftCount }),
+    ],
     generateDocument: ({ title }) => ['documentGenerated', title],
     updateDocumentStatus: ({ title, previousStatus, status }, { t }) => [
         'documentStatusChanged',

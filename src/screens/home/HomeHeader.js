@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import IconAction from '../../components/IconAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { useManager } from '../../hooks/useOrganization';
 import { useUnreadNotifications } from '../../hooks/useUnreadNotifications';
 import { getDeviceDate } from '../../utils/deviceDate';
+
+const MIN_LARGE_GREETING_WIDTH = 385;
 
 const getDayPeriod = (hour) => {
     if (hour < 4 || hour >= 18) {
@@ -21,7 +22,7 @@ const HomeHeader = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
-    const isNarrow = useIsNarrow();
+    const { width, fontScale } = useWindowDimensions();
     const now = useNow();
     const firstName = useManager()?.employeeName.split(' ')[0];
     const hasUnread = useUnreadNotifications().length > 0;
@@ -29,7 +30,7 @@ const HomeHeader = () => {
         <View className="flex-row items-center py-3 pl-4 pr-1.5">
             <View className="flex-1">
                 <AppText variant="secondary">{formatDate(getDeviceDate(now), 'weekdayDayMonthLong')}</AppText>
-                <AppText variant={isNarrow ? 'title' : 'display'} role="heading">
+                <AppText variant={width / fontScale < MIN_LARGE_GREETING_WIDTH ? 'title' : 'display'} role="heading">
                     {[t(`home.greetings.${getDayPeriod(new Date(now).getHours())}`), firstName]
                         .filter(Boolean)
                         .join(', ')}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOwnRequest } from '@smena/functions/domain/decisions';
 import { findApprovedOverlap, findRangeProblem, leaveInputSchema } from '@smena/functions/domain/leave';
-import { useEffect } from 'react';
+import { sortBy } from 'es-toolkit/array';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DecisionAlert from '../../components/DecisionAlert';
 import DecisionButtons from '../../components/DecisionButtons';
@@ -21,7 +22,13 @@ import { useListedRecord } from '../../hooks/useListedRecord';
 import { useManager } from '../../hooks/useOrganization';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { getLeavePreviewQuery, getLeaveRequestQuery, getOverlappingLeaveQuery } from '../../services/leave.service';
+import {
+    getLeavePreviewQuery,
+    getLeaveRequestQuery,
+    getOverlappingLeaveQuery,
+    PENDING_LEAVE_QUERY,
+} from '../../services/leave.service';
+import NextRequestFooter from '../requests/NextRequestFooter';
 import AffectedShifts from './AffectedShifts';
 import CancelLeaveButton from './CancelLeaveButton';
 import LeaveBalances from './LeaveBalances';
@@ -31,12 +38,15 @@ import OtherAbsences from './OtherAbsences';
 
 const commentFormSchema = leaveInputSchema.pick({ comment: true });
 
-const LoadedDetail = ({ request, onDirtyChange }) => {
+const LoadedDetail = ({ request, onDirtyChange, onOpenNext }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { id: leaveRequestId, employeeId, status } = request;
     const isPending = status === 'pending';
-    const isOwn = isOwnRequest(request, useManager());
+    const [wasPending] = useState(isPending);
+    const isJustDecided = wasPending && !isPending;
+    const manager = useManager();
+    const isOwn = isOwnRequest(request, manager);
     const isDecidable = isPending && !isOwn;
     const rangeProblem = findRangeProblem(request);
     const hasPreview = isPending && !rangeProblem;
@@ -44,6 +54,9 @@ const LoadedDetail = ({ request, onDirtyChange }) => {
     const absences = useSubscription(getOverlappingLeaveQuery(request));
     const ownAbsences = (absences.data ?? []).filter(
         (other) => other.employeeId === employeeId && other.id !== leaveRequestId,
+    );
+    const nextRequest = sortBy(useSubscription(PENDING_LEAVE_QUERY).data ?? [], ['start']).find(
+        (other) => other.id !== leaveRequestId && !isOwnRequest(other, manager),
     );
     const overlap = isPending && findApprovedOverlap(request, ownAbsences);
 
@@ -100,9 +113,12 @@ const LoadedDetail = ({ request, onDirtyChange }) => {
                 {isDecidable ? (
                     <TextInputField multiline control={control} name="comment" label={t('leave.comment')} />
                 ) : null}
-                {isDecidable && request.submittedByName ? <CancelLeaveButton request={request} /> : null}
+                {(isDecidable && request.submittedByName) || (isJustDecided && status === 'approved') ? (
+                    <CancelLeaveButton request={request} />
+                ) : null}
             </ScrollContent>
-            {isPending || status === 'approved' ? (
+            {isJustDecided ? <NextRequestFooter nextRequest={nextRequest} onOpenNext={onOpenNext} /> : null}
+            {isPending || (status === 'approved' && !isJustDecided) ? (
                 <ScreenFooter>
                     {isDecidable ? (
                         <DecisionButtons
@@ -123,12 +139,10 @@ const LoadedDetail = ({ request, onDirtyChange }) => {
 };
 
 /** One request, what approving it would do, and its actions. `onDirtyChange` reports an unsent comment. */
-const LeaveDetail = ({ leaveRequestId, listedRequest, onDirtyChange }) => {
+const LeaveDetail = ({ leaveRequestId, listedRequest, ...detailProps }) => {
     const query = useListedRecord(getLeaveRequestQuery(leaveRequestId), listedRequest);
     return (
-        <QueryBoundary queries={[query]}>
-            {() => <LoadedDetail request={query.data} onDirtyChange={onDirtyChange} />}
-        </QueryBoundary>
+        <QueryBoundary queries={[query]}>{() => <LoadedDetail request={query.data} {...detailProps} />}</QueryBoundary>
     );
 };
 

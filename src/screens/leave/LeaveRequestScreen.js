@@ -3,11 +3,13 @@ import ScreenLayout from '../../components/ScreenLayout';
 import LeaveDetail from './LeaveDetail';
 
 /** Route parameters: `leaveRequestId`, and optionally `listedRequest`. */
-const LeaveRequestScreen = ({ route }) => {
+const LeaveRequestScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
+    const openNext = (request) =>
+        request ? navigation.setParams({ leaveRequestId: request.id, listedRequest: request }) : navigation.goBack();
     return (
         <ScreenLayout title={t('leave.request')}>
-            <LeaveDetail key={route.params.leaveRequestId} {...route.params} />
+            <LeaveDetail key={route.params.leaveRequestId} {...route.params} onOpenNext={openNext} />
         </ScreenLayout>
     );
 };

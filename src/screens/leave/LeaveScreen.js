@@ -51,6 +51,7 @@ const LeaveScreen = ({ navigation }) => {
                             leaveRequestId={selectedId}
                             listedRequest={selectedRequest}
                             onDirtyChange={setHasUnsentComment}
+                            onOpenNext={setSelectedRequest}
                         />
                     ) : null
                 }

@@ -3,38 +3,25 @@ import { partition } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import BottomSheet from '../../components/BottomSheet';
-import ContactActions from '../../components/ContactActions';
 import GroupedList from '../../components/GroupedList';
-import InitialsAvatar from '../../components/InitialsAvatar';
-import ListItem from '../../components/ListItem';
 import ListSection from '../../components/ListSection';
 import MessageState from '../../components/MessageState';
 import StaffCounts from '../../components/StaffCounts';
 import StatusLabel from '../../components/StatusLabel';
-import { useEmployees } from '../../hooks/useOrganization';
+import StaffItem from '../team/StaffItem';
 
 const STATUS_TONES = { expected: 'info', late: 'warning', absent: 'danger', clockedOut: 'secondary' };
 
 const LocationSheet = ({ location: { id, name, address, status }, onClose }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { byId: employeesById } = useEmployees();
-    const [presentStaff, otherStaff] = partition(
-        status.staff.map((person) => (person.hasClockedOut ? { ...person, status: 'clockedOut' } : person)),
-        (person) => person.status === 'present',
-    );
+    const [presentStaff, otherStaff] = partition(status.staff, (person) => person.status === 'present');
     const renderPerson = ({ employeeId, employeeName, role, status: personStatus }) => (
-        <ListItem
-            leading={<InitialsAvatar name={employeeName} />}
-            title={employeeName}
-            subtitle={role}
-            actions={<ContactActions name={employeeName} phone={employeesById.get(employeeId)?.phone} />}
-            onPress={() => navigation.navigate('EmployeeProfile', { employeeId })}
-        >
+        <StaffItem employeeId={employeeId} name={employeeName} subtitle={role}>
             {personStatus === 'present' ? null : (
                 <StatusLabel tone={STATUS_TONES[personStatus]} label={t(`map.statuses.${personStatus}`)} />
             )}
-        </ListItem>
+        </StaffItem>
     );
     return (
         <BottomSheet

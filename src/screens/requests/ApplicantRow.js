@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import ContactActions from '../../components/ContactActions';
 import RequestEmployeeItem from '../../components/RequestEmployeeItem';
 import RequestStatus from '../../components/RequestStatus';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useEmployees } from '../../hooks/useOrganization';
 import { assignOpenShift } from '../../services/shiftRequest.service';
 import { requestConfirmation } from '../../stores/overlay.store';
-import { joinDetails } from '../../utils/text';
 import ConflictLabels from '../schedule/ConflictLabels';
 import { useScheduleText } from '../schedule/useScheduleText';
 import CandidateActions from './CandidateActions';
 
 /** `candidate` is the applicant's entry of `rankApplicants`, while the shift can be assigned. */
-const ApplicantRow = ({ application, candidate }) => {
+const ApplicantRow = ({ application, candidate, describeCandidate }) => {
     const { t } = useTranslation();
-    const { describeHours, describeConflict } = useScheduleText();
-    const { id, employeeId, employeeName: name, status, decidedByName } = application;
+    const { describeConflict } = useScheduleText();
+    const { employeeId, employeeName: name, status, decidedByName } = application;
     const isNarrow = useIsNarrow();
     const employee = useEmployees().byId.get(employeeId);
     const assignShift = async () => {
@@ -28,7 +28,7 @@ const ApplicantRow = ({ application, candidate }) => {
                 confirmLabel: t('requests.assign'),
             })
         ) {
-            await assignOpenShift(id);
+            await assignOpenShift(application);
         }
     };
     return (
@@ -36,14 +36,13 @@ const ApplicantRow = ({ application, candidate }) => {
             employeeId={employeeId}
             name={name}
             {...(isNarrow && { leading: null })}
-            subtitle={joinDetails(
-                employee?.roles.join(', '),
-                candidate && describeHours(candidate.weekMinutes, employee ?? {}),
-            )}
+            subtitle={describeCandidate(employeeId, candidate?.weekMinutes)}
             actions={
                 candidate && candidate.fit !== 'blocked' ? (
                     <CandidateActions name={name} phone={employee?.phone} onAssign={assignShift} />
-                ) : null
+                ) : (
+                    <ContactActions name={name} phone={employee?.phone} />
+                )
             }
         >
             <ConflictLabels conflicts={candidate?.conflicts ?? []} />

@@ -18,6 +18,7 @@ import { useWeekSchedule } from '../schedule/useWeekSchedule';
 import { useWeekStaff } from '../schedule/useWeekStaff';
 import CandidateActions from './CandidateActions';
 import CoverConfirmation from './CoverConfirmation';
+import { useCandidateText } from './useCandidateText';
 import { useShiftText } from './useShiftText';
 
 const FallbackSheet = ({ queries, messageKey, onClose }) => {
@@ -43,6 +44,7 @@ const CandidateSheet = ({ location, weekStart, shiftId, onClose }) => {
     const [proposal, setProposal] = useState(null);
     const [hasRecordedLeave, setHasRecordedLeave] = useState(false);
     const shift = schedule.shifts.find(({ id }) => id === shiftId);
+    const describeCandidate = useCandidateText(shift);
     if (!shift || shift.end <= now || !employees.data) {
         return (
             <FallbackSheet
@@ -113,6 +115,7 @@ const CandidateSheet = ({ location, weekStart, shiftId, onClose }) => {
                     }
                     getItemProps={(candidate) => ({
                         ...(isNarrow && { leading: null }),
+                        subtitle: describeCandidate(candidate.employee.id, candidate.weekMinutes),
                         actions:
                             candidate.fit === 'blocked' ? null : (
                                 <CandidateActions

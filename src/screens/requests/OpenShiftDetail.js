@@ -25,6 +25,7 @@ import { requestConfirmation } from '../../stores/overlay.store';
 import ApplicantRow from './ApplicantRow';
 import CoverSheet from './CoverSheet';
 import ShiftItem from './ShiftItem';
+import { useCandidateText } from './useCandidateText';
 import { useScheduleVersion } from './useScheduleVersion';
 
 const buildSections = (t, applications, candidates) => {
@@ -63,10 +64,9 @@ const OpenShiftDetail = ({ id, listedRecord }) => {
     const problem = shift || shiftQuery.error === 'denied' ? findOpenShiftProblem(shift, now) : null;
     const isAssignable = Boolean(shift) && !problem;
     const revision = [useScheduleVersion(shift), ...pendingIds].join();
-    const ranking = useCommandQuery(
-        isAssignable && pendingIds.length > 0 ? getApplicantRankingQuery(id) : null,
-        revision,
-    );
+    const hasRanking = isAssignable && pendingIds.length > 0;
+    const describeCandidate = useCandidateText(shift);
+    const ranking = useCommandQuery(hasRanking ? getApplicantRankingQuery(id) : null, revision);
 
     const answerApplicants = async () => {
         const title = t('requests.open.close');
@@ -95,7 +95,7 @@ const OpenShiftDetail = ({ id, listedRecord }) => {
             {problem && !shift?.employeeId ? (
                 <InlineAlert tone="warning" message={t(`requests.problems.${problem}`)} />
             ) : null}
-            {ranking.error ? <SectionBoundary title={t('schedule.check.title')} query={ranking} /> : null}
+            {hasRanking ? <SectionBoundary title={t('schedule.check.title')} query={ranking} /> : null}
         </>
     );
     return (
@@ -104,7 +104,7 @@ const OpenShiftDetail = ({ id, listedRecord }) => {
                 header={header}
                 sections={buildSections(t, applications, ranking.data?.candidates ?? [])}
                 getItemKey={({ application }) => application.id}
-                renderItem={(row) => <ApplicantRow {...row} />}
+                renderItem={(row) => <ApplicantRow {...row} describeCandidate={describeCandidate} />}
                 emptyState={
                     <QueryBoundary queries={[applicationsQuery]}>
                         {isAssignable ? (

@@ -22,7 +22,7 @@ const RequestsScreen = ({ navigation, route }) => {
     const [selectionsByTab, setSelectionsByTab] = useState({});
     const selection = selectionsByTab[tab];
     const selectRecord = (record) => {
-        const params = { id: record.id, listedRecord: record };
+        const params = record && { id: record.id, listedRecord: record };
         if (isTablet) {
             setSelectionsByTab({ ...selectionsByTab, [tab]: params });
         } else {
@@ -38,7 +38,7 @@ const RequestsScreen = ({ navigation, route }) => {
                     value: tab,
                     onChange: (value) => navigation.setParams({ tab: value }),
                 }}
-                detail={selection ? <Detail key={selection.id} {...selection} /> : null}
+                detail={selection ? <Detail key={selection.id} {...selection} onOpenNext={selectRecord} /> : null}
             >
                 <List selectedId={selection?.id} onSelect={selectRecord} />
             </RequestBrowser>

@@ -1,3 +1,5 @@
+import { sortSwaps } from '@smena/functions/domain/shiftRequests';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DecisionAlert from '../../components/DecisionAlert';
 import DecisionButtons from '../../components/DecisionButtons';
@@ -8,7 +10,14 @@ import ScrollContent from '../../components/ScrollContent';
 import SectionBoundary from '../../components/SectionBoundary';
 import { useCommandQuery } from '../../hooks/useCommandQuery';
 import { useListedRecord } from '../../hooks/useListedRecord';
-import { decideSwapRequest, getSwapPreviewQuery, getSwapQuery } from '../../services/shiftRequest.service';
+import { useSubscription } from '../../hooks/useSubscription';
+import {
+    decideSwapRequest,
+    getSwapPreviewQuery,
+    getSwapQuery,
+    PENDING_SWAPS_QUERY,
+} from '../../services/shiftRequest.service';
+import NextRequestFooter from './NextRequestFooter';
 import SwapSide from './SwapSide';
 import { useScheduleVersion } from './useScheduleVersion';
 
@@ -19,9 +28,11 @@ const describeRefusal = (t, { problem, conflicts }) => {
     return conflicts.some(({ isBlocking }) => isBlocking) ? t('requests.swap.conflict') : null;
 };
 
-const LoadedDetail = ({ swap }) => {
+const LoadedDetail = ({ swap, onOpenNext }) => {
     const { t } = useTranslation();
     const isPending = swap.status === 'pending';
+    const [wasPending] = useState(isPending);
+    const nextSwap = sortSwaps(useSubscription(PENDING_SWAPS_QUERY).data ?? []).find(({ id }) => id !== swap.id);
     const revision = [useScheduleVersion(swap.fromShift), useScheduleVersion(swap.toShift)].join();
     const preview = useCommandQuery(isPending ? getSwapPreviewQuery(swap.id) : null, revision);
     const { fromShift, toShift } = preview.data ?? swap;
@@ -53,6 +64,7 @@ const LoadedDetail = ({ swap }) => {
                 />
                 {isPending ? <SectionBoundary title={t('schedule.check.title')} query={preview} /> : null}
             </ScrollContent>
+            {wasPending && !isPending ? <NextRequestFooter nextRequest={nextSwap} onOpenNext={onOpenNext} /> : null}
             {isPending ? (
                 <ScreenFooter>
                     <DecisionButtons canApprove={Boolean(preview.data && !refusalText)} onDecide={submitDecision} />
@@ -63,9 +75,13 @@ const LoadedDetail = ({ swap }) => {
 };
 
 /** Both sides of a swap, with the conflicts that approving it would cause. */
-const SwapDetail = ({ id, listedRecord }) => {
+const SwapDetail = ({ id, listedRecord, onOpenNext }) => {
     const query = useListedRecord(getSwapQuery(id), listedRecord);
-    return <QueryBoundary queries={[query]}>{() => <LoadedDetail swap={query.data} />}</QueryBoundary>;
+    return (
+        <QueryBoundary queries={[query]}>
+            {() => <LoadedDetail swap={query.data} onOpenNext={onOpenNext} />}
+        </QueryBoundary>
+    );
 };
 
 export default SwapDetail;

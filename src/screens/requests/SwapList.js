@@ -1,4 +1,5 @@
-import { compact, sortBy } from 'es-toolkit/array';
+import { sortSwaps } from '@smena/functions/domain/shiftRequests';
+import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import GroupedList from '../../components/GroupedList';
@@ -39,7 +40,7 @@ const SwapList = ({ selectedId, onSelect }) => {
                         {
                             key: 'pending',
                             title: t('requests.status.pending'),
-                            data: sortBy(pending.data, [({ fromShift }) => fromShift?.start ?? 0]),
+                            data: sortSwaps(pending.data),
                         },
                         {
                             key: 'history',

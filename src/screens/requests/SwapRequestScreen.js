@@ -3,9 +3,15 @@ import ScreenLayout from '../../components/ScreenLayout';
 import SwapDetail from './SwapDetail';
 
 /** Route parameters: the request's `id`, and optionally `listedRecord`. */
-const SwapRequestScreen = ({ route }) => (
+const SwapRequestScreen = ({ navigation, route }) => (
     <ScreenLayout title={useTranslation().t('requests.swap.title')}>
-        <SwapDetail key={route.params.id} {...route.params} />
+        <SwapDetail
+            key={route.params.id}
+            {...route.params}
+            onOpenNext={(swap) =>
+                swap ? navigation.setParams({ id: swap.id, listedRecord: swap }) : navigation.goBack()
+            }
+        />
     </ScreenLayout>
 );
 

@@ -19,6 +19,7 @@ import { useEmployeeMonth, useEmployeeTime } from '../../hooks/useEmployeeMonth'
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocations } from '../../hooks/useOrganization';
 import { joinDetails } from '../../utils/text';
+import { useShiftActions } from './useShiftActions';
 
 const LEAVE_MARKERS = { approved: { name: 'sun', tone: 'success' }, pending: { name: 'help-circle', tone: 'warning' } };
 
@@ -29,7 +30,8 @@ const CalendarTab = ({ employee }) => {
     const { formatDate, formatDateRange } = useFormatters();
     const locations = useLocations();
     const leaveTarget = useFeatureEntries('targets').find(({ key }) => key === 'leaveRequest');
-    const { today, getTimeZone } = useEmployeeTime(employee);
+    const { now, today, getTimeZone } = useEmployeeTime(employee);
+    const { renderActions, actionSheet } = useShiftActions();
     const [selectedDate, setSelectedDate] = useState(today);
     const monthStart = getMonthStart(selectedDate);
     const { records, queries } = useEmployeeMonth(employee.id, monthStart);
@@ -57,6 +59,7 @@ const CalendarTab = ({ employee }) => {
                 icon="clock"
                 title={formatShift(shift)}
                 subtitle={joinDetails(shift.role, locations.byId.get(shift.locationId)?.name)}
+                actions={shift.end > now ? renderActions(shift) : null}
                 onPress={() => navigation.navigate('Schedule', parseScheduleId(shift.scheduleId))}
             />
         )),
@@ -93,6 +96,7 @@ const CalendarTab = ({ employee }) => {
                     {dayRows.length > 0 ? dayRows : <ListItem tone="secondary" title={t('team.calendar.emptyDay')} />}
                 </ListSection>
             </QueryBoundary>
+            {actionSheet}
         </ScrollContent>
     );
 };

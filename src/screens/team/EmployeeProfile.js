@@ -12,10 +12,11 @@ import { useFeatureEntries } from '../../context/FeatureContext';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useUnits } from '../../hooks/useOrganization';
 import { describePosition } from '../../utils/text';
+import OffboardingAlerts from './OffboardingAlerts';
 import { useManagers } from './useManagers';
 
 /** An employee's summary above every feature's `profileTabs`. */
-const EmployeeProfile = ({ employee, initialTabKey }) => {
+const EmployeeProfile = ({ employee, initialTabKey, initialDate }) => {
     const { t } = useTranslation();
     const { byId: unitsById } = useUnits();
     const tabs = useFeatureEntries('profileTabs');
@@ -27,7 +28,7 @@ const EmployeeProfile = ({ employee, initialTabKey }) => {
     return (
         <>
             <View className="w-full max-w-[720px] gap-2 self-center pt-3">
-                <View className="px-4">
+                <View className="gap-2 px-4">
                     <ListSection>
                         <ListItem
                             leading={isNarrow ? null : <InitialsAvatar name={name} photoUrl={employee.photoUrl} />}
@@ -38,6 +39,7 @@ const EmployeeProfile = ({ employee, initialTabKey }) => {
                             {employee.active ? null : <StatusLabel label={t('team.former')} />}
                         </ListItem>
                     </ListSection>
+                    {employee.active ? null : <OffboardingAlerts employee={employee} onOpenTab={setTabKey} />}
                 </View>
                 <FilterPills
                     label={t('team.profileSections')}
@@ -47,7 +49,7 @@ const EmployeeProfile = ({ employee, initialTabKey }) => {
                 />
             </View>
             <View className="flex-1">
-                <tab.Component key={`${employee.id}/${tab.key}`} employee={employee} />
+                <tab.Component key={`${employee.id}/${tab.key}`} employee={employee} initialDate={initialDate} />
             </View>
         </>
     );

@@ -7,10 +7,10 @@ import { useEmployees } from '../../hooks/useOrganization';
 import EmployeeProfile from './EmployeeProfile';
 import { useProfileMenu } from './useProfileMenu';
 
-/** Route parameters: `employeeId`, and optionally `tabKey`, the key of a `profileTabs` entry. */
+/** Route parameters: `employeeId`, and optionally `tabKey` (of a `profileTabs` entry) and the timesheet's `date`. */
 const EmployeeProfileScreen = ({ route }) => {
     const { t } = useTranslation();
-    const { employeeId, tabKey } = route.params;
+    const { employeeId, tabKey, date } = route.params;
     const employees = useEmployees();
     const employee = employees.byId.get(employeeId);
     const { menuAction, menuSheet } = useProfileMenu(employee);
@@ -21,7 +21,12 @@ const EmployeeProfileScreen = ({ route }) => {
         >
             <QueryBoundary queries={[employees]}>
                 {employee ? (
-                    <EmployeeProfile key={tabKey} employee={employee} initialTabKey={tabKey} />
+                    <EmployeeProfile
+                        key={`${tabKey}/${date}`}
+                        employee={employee}
+                        initialTabKey={tabKey}
+                        initialDate={date}
+                    />
                 ) : (
                     <UnavailableState />
                 )}

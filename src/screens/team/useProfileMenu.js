@@ -17,10 +17,10 @@ const ProfileMenu = ({ employee, openSheet, onClose }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const items = [...useFeatureEntries('profileActions'), ...SHEET_ACTIONS].map(
-        ({ icon, labelKey, route, Sheet }) => ({
+        ({ icon, labelKey, route, Sheet, requiresConnection = true }) => ({
             icon,
             label: t(labelKey),
-            requiresConnection: true,
+            requiresConnection,
             onPress: () => (Sheet ? openSheet(Sheet) : navigation.navigate(route, { employeeId: employee.id })),
         }),
     );

@@ -16,11 +16,11 @@ import { CloseEntrySheet, DeleteEntrySheet } from './EntrySheets';
 import TimesheetRow from './TimesheetRow';
 
 /** A month of one person's entries against their published shifts. */
-const TimesheetTab = ({ employee }) => {
+const TimesheetTab = ({ employee, initialDate }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { now, today, getTimeZone } = useEmployeeTime(employee);
-    const [monthStart, setMonthStart] = useState(getMonthStart(today));
+    const [monthStart, setMonthStart] = useState(getMonthStart(initialDate ?? today));
     const [sheet, setSheet] = useState(null);
     const { records, policies, queries } = useEmployeeMonth(employee.id, monthStart);
     const isLoaded = queries.every(({ data }) => data !== undefined);
