@@ -1,4 +1,3 @@
-import { Buffer } from 'node:buffer';
 import { uniq } from 'es-toolkit/array';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { TextDecoder } from 'node:util';
 import { z } from 'zod';
 import { CommandError } from '../functions/domain/CommandError.js';
 

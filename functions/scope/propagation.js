@@ -52,11 +52,11 @@ export const synchronizeRecords = async (db, collection, records) => {
 export const forEachPage = async (query, visitPage) => {
     const reader = createReader(query.firestore);
     const firstPageQuery = query.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
-    let records = await reader.list(firstPageQuery);
-    while (records.length > 0) {
+    let records;
+    do {
+        records = await reader.list(records ? firstPageQuery.startAfter(records.at(-1).id) : firstPageQuery);
         await visitPage(records);
-        records = records.length < PAGE_SIZE ? [] : await reader.list(firstPageQuery.startAfter(records.at(-1).id));
-    }
+    } while (records.length === PAGE_SIZE);
 };
 
 /**
