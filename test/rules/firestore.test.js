@@ -174,7 +174,7 @@ test('a notification is readable by its owner, who writes only `read`', async ()
     await expect(connectAs(regional).doc(path).update({ read: false })).rejects.toMatchObject(DENIED);
 });
 
-test('a session ends after 7 days, on a change of units and on deactivation', async () => {
+test('a session ends after 7 days, on a change of units, on revocation and on deactivation', async () => {
     const { managers, employees } = await createCompany();
     const readAs = (manager, claims) => connectAs(manager, claims).doc(`employees/${employees.ana.id}`).get();
     const getClaimsAtAge = (dayCount) => ({ auth_time: Math.floor(Date.now() / 1000 - dayCount * 86_400) });
@@ -182,6 +182,30 @@ test('a session ends after 7 days, on a change of units and on deactivation', as
     await expect(readAs(managers.local, getClaimsAtAge(7.1))).rejects.toMatchObject(DENIED);
     await db.doc(`managers/${managers.regional.id}`).update({ unitIds: managers.local.unitIds });
     await expect(readAs(managers.regional)).rejects.toMatchObject(DENIED);
+    await db.doc(`managers/${managers.local.id}`).update({ sessionsRevokedAt: new Date(Date.now() - 60_000) });
+    await expect(readAs(managers.local, getClaimsAtAge(1))).rejects.toMatchObject(DENIED);
+    expect((await readAs(managers.local)).exists).toBe(true);
     await db.doc(`managers/${managers.local.id}`).update({ active: false });
     await expect(readAs(managers.local)).rejects.toMatchObject(DENIED);
+});
+
+test('a list over 10 units and a batch of 400 writes stay within the limit on rule look-ups', async () => {
+    const unitIds = [company.orgUnits.north.id, ...Array.from({ length: 9 }, (_, index) => company.createId(index))];
+    const manager = { id: company.createId('wide'), unitIds };
+    const notificationPaths = Array.from(
+        { length: 400 },
+        (_, index) => `managers/${manager.id}/notifications/${index}`,
+    );
+    await writeRecords({
+        [`managers/${manager.id}`]: { unitIds },
+        ...Object.fromEntries(notificationPaths.map((path) => [path, { read: false }])),
+    });
+    const client = connectAs(manager);
+    expect((await client.collection('leaveRequests').where('unitPath', 'array-contains-any', unitIds).get()).size).toBe(
+        1,
+    );
+    await notificationPaths
+        .reduce((batch, path) => batch.update(client.doc(path), { read: true }), client.batch())
+        .commit();
+    expect((await db.doc(notificationPaths.at(-1)).get()).get('read')).toBe(true);
 });
