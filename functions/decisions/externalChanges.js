@@ -2,6 +2,7 @@
 import { deriveId, runUnitOfWork } from '../database/unitOfWork.js';
 import { LEAVE_WITHDRAWAL_EVENT } from '../domain/auditEvents.js';
 import { ABSENCE_STATUSES, leaveRequestSchema } from '../domain/leave.js';
+import { DERIVATIONS } from '../scope/derivations.js';
 import { deriveFromEmployee } from '../scope/derivedFields.js';
 import { chargeBalances, getRefund } from './leaveBalances.js';
 import { buildLeaveAudit } from './leaveRequests.js';
@@ -15,13 +16,17 @@ const isAwaitingDecision = (record) => record?.status === 'pending' && record.un
  * @type {(change: object, schema: import('zod').ZodType, buildMessage: Function) => Promise<void>}
  */
 export const announceArrival = async ({ db, collection, id, before, after, now }, schema, buildMessage) => {
-    const request = schema.safeParse(after).data;
-    if (isAwaitingDecision(request) && !isAwaitingDecision(schema.safeParse(before).data)) {
+    if (isAwaitingDecision(schema.safeParse(after).data) && !isAwaitingDecision(schema.safeParse(before).data)) {
         const manager = { id: after.submittedBy ?? after.requestedBy };
         await runUnitOfWork(db, async (unitOfWork) => {
-            // A late event can follow the decision or the withdrawal.
-            if (isAwaitingDecision(await unitOfWork.reader.get(collection, id))) {
-                const message = await buildMessage(request, 'requested', unitOfWork.reader);
+            // A late event can follow a decision, a withdrawal or a move to another unit.
+            const { reader } = unitOfWork;
+            const record = await reader.get(collection, id);
+            const request =
+                record &&
+                schema.safeParse({ ...record, ...(await DERIVATIONS[collection].derive(reader, record)) }).data;
+            if (isAwaitingDecision(request)) {
+                const message = await buildMessage(request, 'requested', reader);
                 await announceRequest({ ...unitOfWork, manager, now }, request, message);
             }
         });

@@ -34,7 +34,7 @@ const loadLeaveRequests = async ({ db, reader }, { dates }, employeeIds) => {
         }));
 };
 
-/** For a site that has much of the company's work, one unfiltered query costs less than one per 30 people. */
+/** For a site that has much of the company's work, one unfiltered query costs less than one per batch of people. */
 const listShiftsOf = async (reader, rangeQuery, employeeIds) => {
     const maxShiftCount = employeeIds.length * MAX_UNFILTERED_SHIFTS_PER_EMPLOYEE;
     const countShifts = async () => (await rangeQuery.limit(maxShiftCount).count().get()).data().count;

@@ -4,7 +4,7 @@ import { startWebhookReceiver } from '../../dev/simulator/webhookReceiver.js';
 import { runMinuteJob } from '../../functions/attendance/minuteJob.js';
 import { createReader } from '../../functions/database/reader.js';
 import { runUnitOfWork } from '../../functions/database/unitOfWork.js';
-import { HOUR_MS } from '../../functions/domain/time.js';
+import { DAY_MS, HOUR_MS } from '../../functions/domain/time.js';
 import { deliverPushes } from '../../functions/notifications/deliverPushes.js';
 import { pushToEmployee } from '../../functions/notifications/notify.js';
 import { runWithEmptyDatabase } from '../support/attendance.js';
@@ -75,7 +75,12 @@ test('a push keeps its id while the receiver is down, slow, failing and then bac
 
         handleEvent.mockReturnValue(204);
         const push = await deliverAfter(120_000);
-        expect(push).toMatchObject({ status: 'delivered', attemptCount: 4, lastError: null });
+        expect(push).toMatchObject({
+            status: 'delivered',
+            attemptCount: 4,
+            lastError: null,
+            expiresAt: now + 30 * DAY_MS,
+        });
         expect(await deliverAfter(HOUR_MS)).toEqual(push);
         expect(new Set(handleEvent.mock.calls.map((call) => JSON.stringify(call))).size).toBe(1);
         expect(handleEvent).toHaveBeenLastCalledWith(push.id, {

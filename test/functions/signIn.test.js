@@ -1,24 +1,14 @@
 import { decodeJwt, UnsecuredJWT } from 'jose';
-import { getOrigin } from '../../dev/settings.js';
-import { ports } from '../../dev/stack/environment.js';
 import { readConfig } from '../../functions/config.js';
 import { exchangeIdToken } from '../../functions/signIn/exchangeIdToken.js';
 import { createEntraProvider, createGoogleProvider } from '../../functions/signIn/providers.js';
 import { callFunction, db } from '../support/backend.js';
 import { createCompany } from '../support/company.js';
+import { issueIdToken, NONCE } from '../support/idTokens.js';
 
-const NONCE = 'test-nonce';
 const NO_ACCOUNT = { status: 'PERMISSION_DENIED', reason: 'no_manager_account' };
 const INVALID_TOKEN = { status: 'UNAUTHENTICATED', reason: 'invalid_token' };
 
-const issueIdToken = async (provider, email, claims) => {
-    const response = await fetch(`${getOrigin(ports.identity)}/id-tokens`, {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify({ provider, email, claims: { nonce: NONCE, ...claims } }),
-    });
-    return response.text();
-};
 const exchangeToken = (provider, idToken) => callFunction('exchangeIdToken', { provider, idToken, nonce: NONCE });
 const signIn = async (provider, email, claims) => exchangeToken(provider, await issueIdToken(provider, email, claims));
 
