@@ -1,5 +1,5 @@
 // The company backend deactivates an employee. Their shifts stay assigned until a manager opens them.
-import { filterPublishedShifts } from '../attendance/queries.js';
+import { filterShiftsByInterval } from '../attendance/queries.js';
 import { deriveId, runUnitOfWork } from '../database/unitOfWork.js';
 import { getFullName, parseRecords, shiftSchema } from '../domain/records.js';
 import { DAY_MS } from '../domain/time.js';
@@ -13,8 +13,8 @@ export const listRemainingShifts = async ({ db, reader, now }, employeeId) => {
     const query = db.collection('shifts').where('employeeId', '==', employeeId);
     return parseRecords(
         shiftSchema,
-        await reader.list(filterPublishedShifts(query, { start: now, end: now + LOOKAHEAD_MS })),
-    );
+        await reader.list(filterShiftsByInterval(query, { start: now, end: now + LOOKAHEAD_MS })),
+    ).filter(({ isPublished }) => isPublished);
 };
 
 /** @type {(change: object) => Promise<void>} Notifies the managers of a deactivated employee who still has shifts. */
@@ -24,7 +24,8 @@ export const announceDeactivation = async ({ db, id: employeeId, before, after, 
     }
     await runUnitOfWork(db, async (unitOfWork) => {
         const lastShift = (await listRemainingShifts({ ...unitOfWork, now }, employeeId)).at(-1);
-        if (lastShift) {
+        // A late event can follow a reactivation.
+        if (lastShift && (await unitOfWork.reader.get('employees', employeeId))?.active === false) {
             await notifyManagers(
                 { ...unitOfWork, now, eventId: deriveId('deactivation', employeeId, lastShift.id) },
                 { unitPath: await getEmployeeUnitPath(unitOfWork.reader, employeeId), employeeId },

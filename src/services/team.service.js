@@ -4,12 +4,11 @@ import { HOUR_MS } from '@smena/functions/domain/time';
 import { executeCommand } from './command.service';
 import { executeDecision } from './decision.service';
 
-/** @type {(employeeId: string, date: string) => import('./listener.service').QuerySpec} Published shifts that can end on or after the UTC `date`. */
+/** @type {(employeeId: string, date: string) => import('./listener.service').QuerySpec} Shifts, drafts included, that can end on or after the UTC `date`. */
 export const getRemainingShiftsQuery = (employeeId, date) => ({
     collection: 'shifts',
     isScoped: true,
     where: [
-        ['isPublished', '==', true],
         ['employeeId', '==', employeeId],
         ['start', '>=', new Date(Date.parse(date) - MAX_SHIFT_HOURS * HOUR_MS)],
     ],

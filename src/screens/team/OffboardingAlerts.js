@@ -14,7 +14,7 @@ const OffboardingAlerts = ({ employee, onOpenTab }) => {
     const { t } = useTranslation();
     const now = useNow();
     const shifts = useSubscription(getRemainingShiftsQuery(employee.id, getLocalDate(now, 'UTC'))).data ?? [];
-    const shiftCount = shifts.filter(({ end }) => end > now).length;
+    const shiftCount = shifts.filter(({ isPublished, end }) => isPublished && end > now).length;
     const itemCount = useSubscription(getHeldItemsQuery(employee.id)).data?.length ?? 0;
 
     const openShifts = async () => {
