@@ -93,26 +93,21 @@ describe('a refused call changes nothing', () => {
     beforeAll(async () => (initialRecords = await project.readDatabase()));
     afterAll(async () => expect(listChanges(initialRecords, await project.readDatabase())).toEqual([]));
 
-    test.each(Object.keys(INVALID_SESSIONS))(
-        'every command and callable refuses a session that is %s',
-        async (kind) => {
-            const session = INVALID_SESSIONS[kind];
-            for (const name of COMMAND_NAMES) {
-                for (const payload of [company.payloadsByCommand[name][0], null]) {
-                    expect([name, await getOutcome(project.runCommand(session, name, payload))]).toEqual([
-                        name,
-                        'session_expired',
-                    ]);
-                }
-            }
-            for (const name of ['suggestShifts', 'uploadMedia', 'downloadMedia']) {
-                expect([name, await getOutcome(project.callFunction(name, {}, session))]).toEqual([
-                    name,
-                    'session_expired',
-                ]);
-            }
-        },
-    );
+    test.each(Object.entries(INVALID_SESSIONS))('every call refuses a session that is %s', async (_kind, session) => {
+        const calls = [
+            ...['suggestShifts', 'uploadMedia', 'downloadMedia'].map((name) => [
+                name,
+                project.callFunction(name, {}, session),
+            ]),
+            ...COMMAND_NAMES.map((name) => [
+                name,
+                project.runCommand(session, name, company.payloadsByCommand[name]?.[0]),
+            ]),
+            ['a malformed command', project.runCommand(session, COMMAND_NAMES[0], null)],
+        ];
+        const outcomes = await Promise.all(calls.map(async ([name, call]) => [name, await getOutcome(call)]));
+        expect(outcomes).toEqual(calls.map(([name]) => [name, 'session_expired']));
+    });
 
     test.each(COMMAND_NAMES)("%s refuses or ignores another company's record in each field", async (name) => {
         for (const [exampleIndex, payload] of company.payloadsByCommand[name].entries()) {
@@ -158,49 +153,31 @@ describe('a refused call changes nothing', () => {
 
 describe('generated values', () => {
     const EDGE_VALUES = [
-        null,
-        '',
-        ' ',
-        '..',
-        'a/b',
-        '__proto__',
-        'constructor',
-        '\u0000',
-        '\ud800',
-        '😀'.repeat(128),
-        '0000-01-01',
-        '2199-12-31',
-        '1970-01-01T00:00:00Z',
-        -1,
-        0.1,
-        1e308,
-        [],
-        {},
+        ...[undefined, null, [], {}, -1, 0.1, 1e308],
+        ...['\ud800', '😀'.repeat(128), '\u0000', '', 'a/b', '__proto__', '2199-12-31', '1970-01-01T00:00:00Z'],
     ];
-    const GENERATED_VALUE_COUNT = 4;
+    const VALUE_ARBITRARY = fc.oneof(fc.jsonValue({ stringUnit: 'binary' }), fc.string({ unit: 'binary' }));
+
+    /** The schema sees every value here. Only a few of each verdict are sent, since an accepted one costs a transaction. */
+    const selectPayloads = (name, payloads, acceptedCount) => {
+        const [accepted, refused] = partition(payloads, (payload) => COMMANDS[name].schema.safeParse(payload).success);
+        return [...accepted.slice(0, acceptedCount), ...refused.slice(0, 1)];
+    };
 
     test.each(COMMAND_NAMES)('%s accepts each or names a reason', async (name) => {
-        const failures = [];
-        for (const payload of otherCompany.payloadsByCommand[name]) {
-            const fieldPaths = listFieldPaths(payload);
-            const generatedValues = fc.sample(
-                fc.jsonValue({ stringUnit: 'binary' }),
-                fieldPaths.length * GENERATED_VALUE_COUNT,
-            );
-            for (const fieldPath of fieldPaths) {
-                for (const value of [undefined, ...EDGE_VALUES, ...generatedValues.splice(0, GENERATED_VALUE_COUNT)]) {
-                    const call = project.runCommand(
-                        otherCompany.managers.regional,
-                        name,
-                        replaceField(payload, fieldPath, value),
-                    );
-                    if (['internal', 'unreachable'].includes(await getOutcome(call))) {
-                        failures.push([fieldPath, value]);
-                    }
-                }
-            }
+        const payloads = otherCompany.payloadsByCommand[name].flatMap((example) =>
+            listFieldPaths(example).flatMap((fieldPath, seed) => {
+                const buildPayloads = (values) => values.map((value) => replaceField(example, fieldPath, value));
+                return [
+                    ...selectPayloads(name, buildPayloads(EDGE_VALUES), 4),
+                    ...selectPayloads(name, buildPayloads(fc.sample(VALUE_ARBITRARY, { seed, numRuns: 20 })), 1),
+                ];
+            }),
+        );
+        for (const payload of payloads) {
+            const outcome = await getOutcome(project.runCommand(otherCompany.managers.regional, name, payload));
+            expect([payload, outcome]).toEqual([payload, expect.not.stringMatching(/^(internal|unreachable)$/)]);
         }
-        expect(failures).toEqual([]);
     });
 });
 

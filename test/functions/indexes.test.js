@@ -9,7 +9,7 @@ import { listQueryTerms } from '../../functions/domain/documents/searchTerms.js'
 import { getLocalDate, getWeekStart, HOUR_MS } from '../../functions/domain/time.js';
 import { buildScheduleRecords } from '../../dev/seed/schedules.js';
 import { openListener } from '../../src/services/listener.service.js';
-import { readLiveData } from '../../src/services/subscription.service.js';
+import { getSubscription, readLiveData } from '../../src/services/subscription.service.js';
 import { useSessionStore } from '../../src/stores/session.store.js';
 import { buildShiftAt } from '../support/attendance.js';
 import { buildCommandExamples } from '../support/commandExamples.js';
@@ -34,28 +34,50 @@ jest.mock('firebase/firestore', () => ({
 jest.mock('../../src/context/appServices', () => ({ getServices: () => ({ firebase: {} }) }));
 jest.mock('../../src/services/cache.service', () => ({}));
 jest.mock('../../src/services/command.service', () => ({}));
-jest.mock('../../src/services/subscription.service', () => ({ readLiveData: jest.fn() }));
+jest.mock('../../src/services/subscription.service', () => ({ readLiveData: jest.fn(), getSubscription: jest.fn() }));
 
 const SERVER_QUERY_PATTERN = /\.(collection|collectionGroup|where|orderBy|list|listWhereIn|count)\(/;
 const APP_QUERY_PATTERN = /\b(where|orderBy|isScoped)[:,](?!.* from ')/;
-const QUERY_EXPORT_PATTERN = /(_QUERY|Query|Queries)$/;
 
 const DEFAULT_PARAMETER_LISTS = [['dorcol_2027-01-04', '2027-01-01']];
 /** For the builders that take other parameters, or whose filters depend on them. */
 const PARAMETER_LISTS = {
+    markTargetNotificationsRead: [['manager', range(100)]],
     getDocumentsQuery: [[null], ['signed']],
     getDocumentSearchQuery: [['signed', listQueryTerms(range(20).join(' '))]],
 };
 
+/** The exports of a service that name a collection, directly or through its other declarations. */
+const listQueryExports = (file) => {
+    const declarations = readFileSync(file, 'utf8')
+        .split(/^(?=export |const )/m)
+        .map((text) => ({ text, name: /(?:const|function) (\w+)/.exec(text)?.[1] }));
+    const names = new Set(['collection']);
+    for (const name of names) {
+        declarations
+            .filter(({ text }) => new RegExp(`\\b${name}\\b`).test(text))
+            .forEach((declaration) => names.add(declaration.name));
+    }
+    return declarations
+        .filter(({ text, name }) => text.startsWith('export') && names.has(name))
+        .map(({ name }) => name);
+};
+
 const collectAppQueries = async () => {
     useSessionStore.setState({ session: { unitIds: range(MAX_MANAGER_UNIT_COUNT) } });
+    getSubscription.mockImplementation((spec) => {
+        openListener(spec);
+        return { getState: () => ({}), subscribe: () => {} };
+    });
     readLiveData.mockImplementation(async (spec) => {
         openListener(spec);
         return [];
     });
-    const files = listSourceFiles('src/services').filter((file) => /\bcollection[:(]/.test(readFileSync(file, 'utf8')));
-    for (const [name, value] of files.flatMap((file) => Object.entries(require(`../../${file}`)))) {
-        if (QUERY_EXPORT_PATTERN.test(name) || /readLiveData|getDocs|getCount|\b(where|orderBy):/.test(value)) {
+    for (const file of listSourceFiles('src/services').filter(
+        (name) => !/(listener|subscription)\.service/.test(name),
+    )) {
+        for (const name of listQueryExports(file)) {
+            const value = require(`../../${file}`)[name];
             for (const parameters of PARAMETER_LISTS[name] ?? DEFAULT_PARAMETER_LISTS) {
                 const result = typeof value === 'function' ? await value(...parameters) : value;
                 [result, ...Object.values(result ?? {})]

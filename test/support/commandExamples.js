@@ -67,6 +67,7 @@ const buildShiftRequestExamples = ({ locations, employees: { ana, luka }, create
             [`swapRequests/${swapRequestId}`]: { fromShiftId: swapped.id, toEmployeeId: luka.id, status: 'pending' },
         },
         payloads: {
+            listFrequentHolders: [{ shiftId: covered.id }],
             rankApplicants: [{ shiftId: assigned.id }],
             assignOpenShift: [{ applicationId }],
             closeApplications: [{ shiftId: closed.id }],
@@ -116,6 +117,7 @@ const buildTeamExamples = ({ orgUnits, locations, managers, employees: { ana, dj
     };
     return {
         records: {
+            [`employees/${createId('former')}`]: { firstName: 'Pavle', homeUnitId: orgUnits.north.id, active: false },
             [`timesheetEntries/${createId('open')}`]: { ...entry, source: 'device', clockIn: getPastDate(10) },
             [`timesheetEntries/${createId('manual')}`]: {
                 ...entry,
@@ -138,6 +140,7 @@ const buildTeamExamples = ({ orgUnits, locations, managers, employees: { ana, dj
             ],
             deleteTimesheetEntry: [{ ...correction, timesheetEntryId: createId('manual') }],
             updateEmployee: [{ employeeId: djordje.id, changes }],
+            openFormerEmployeeShifts: [{ employeeId: createId('former') }],
             refreshAttendance: [{}],
         },
     };
