@@ -47,6 +47,10 @@ export class ScheduleSaver {
         Promise.resolve().then(() => this.runStep());
     }
 
+    isWeekPublished() {
+        return this.subscriptions[0].getState().data?.status === 'published';
+    }
+
     runStep() {
         const [schedule, shifts] = this.subscriptions.map(({ getState }) => getState());
         const version = schedule.data?.version ?? 0;
@@ -62,7 +66,7 @@ export class ScheduleSaver {
             this.rebaseEdits(edits, shifts.data);
         } else if (edits.request && !isBackingOff) {
             this.sendRequest(edits.request);
-        } else if (!isBackingOff && (edits.isPublishRequested || schedule.data?.status !== 'published')) {
+        } else if (!isBackingOff && (edits.isPublishRequested || !this.isWeekPublished())) {
             this.createRequest(edits, version);
         }
     }
@@ -83,7 +87,7 @@ export class ScheduleSaver {
     }
 
     createRequest({ changes, isPublishRequested }, version) {
-        const batchSize = isPublishRequested ? MAX_OPERATION_COUNT : SAVE_BATCH_SIZE;
+        const batchSize = this.isWeekPublished() ? MAX_OPERATION_COUNT : SAVE_BATCH_SIZE;
         const remainingChanges = changes.slice(batchSize);
         updateEdits(this.scheduleId, {
             request: {
@@ -117,18 +121,20 @@ export class ScheduleSaver {
 
     /** Returns the fields of the week's edits to update after `request` failed. */
     resolveFailure(request, error) {
+        const edits = getEdits(this.scheduleId);
         if (isTransientError(error)) {
             this.scheduleRetry();
-            return { error, isPublishRequested: false };
+            return { error, isPublishRequested: edits.isPublishRequested && this.isWeekPublished() };
         }
-        const edits = getEdits(this.scheduleId);
         const changes = composeChanges(request.changes, edits.changes);
         this.rebasedShifts = null;
         if (error.reason === 'stale_version') {
             this.minVersion = error.details.currentVersion;
             const isPublishRequested =
                 edits.isPublishRequested || (request.isPublication && edits.changes.length === 0);
-            return { request: null, changes, isPublishRequested, error: null };
+            // The confirmed changes are now merged with later ones, so they need a new confirmation.
+            const isInterrupted = request.isPublication && !isPublishRequested;
+            return { request: null, changes, isPublishRequested, error: isInterrupted ? error : null };
         }
         const [refusedChanges, keptChanges] = partition(changes, (change) => isRefusedChange(change, error));
         this.scheduleRetry();

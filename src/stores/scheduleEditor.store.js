@@ -1,4 +1,5 @@
 // The manager's unsent schedule edits. scheduleSync.js saves them.
+import { CommandError } from '@smena/functions/domain/CommandError';
 import { applyChanges, composeChanges, invertChanges, rebaseChanges } from '@smena/functions/domain/schedule/changes';
 import { create } from 'zustand';
 
@@ -9,7 +10,7 @@ import { create } from 'zustand';
  * @property {?{requestId: string, version: number, changes: ShiftChange[], isPublication: boolean}} request The save in progress.
  * @property {ShiftChange[]} droppedChanges Edits that no longer fitted, until the manager dismisses them.
  * @property {ShiftChange[][]} undoStack
- * @property {boolean} isPublishRequested
+ * @property {boolean} isPublishRequested The manager has confirmed every entry of `changes`.
  * @property {?Error} error Why the last attempt to save failed.
  */
 
@@ -46,12 +47,26 @@ export const hasUnsavedEdits = ({ changes, request }) => changes.length > 0 || B
 export const applyEdits = (serverShifts, { request, changes }) =>
     applyChanges(serverShifts, [...(request?.changes ?? []), ...changes]);
 
+/** @type {(scheduleId: string) => CommandError} */
+export const createUnconfirmedError = (scheduleId) =>
+    new CommandError('unconfirmed_changes', `schedule ${scheduleId} was edited after its publication was confirmed`);
+
+// An edit withdraws a confirmation that has not been sent yet, which would otherwise publish the edit too.
+const recordEdit = (scheduleId, fields) =>
+    updateEdits(scheduleId, {
+        ...fields,
+        ...(getEdits(scheduleId).isPublishRequested && {
+            isPublishRequested: false,
+            error: createUnconfirmedError(scheduleId),
+        }),
+    });
+
 /** @type {(scheduleId: string, newChanges: ShiftChange[]) => void} Records one step of the undo history. */
 export const editSchedule = (scheduleId, newChanges) => {
     const { changes, undoStack } = getEdits(scheduleId);
     const step = composeChanges([], newChanges);
     if (step.length > 0) {
-        updateEdits(scheduleId, {
+        recordEdit(scheduleId, {
             changes: composeChanges(changes, step),
             undoStack: [...undoStack, step].slice(-MAX_UNDO_DEPTH),
         });
@@ -62,7 +77,7 @@ export const editSchedule = (scheduleId, newChanges) => {
 export const undoEdit = (scheduleId, shownShifts) => {
     const { changes, undoStack, droppedChanges } = getEdits(scheduleId);
     const inverse = rebaseChanges(shownShifts, invertChanges(undoStack.at(-1) ?? []));
-    updateEdits(scheduleId, {
+    recordEdit(scheduleId, {
         changes: composeChanges(changes, inverse.changes),
         droppedChanges: [...droppedChanges, ...inverse.droppedChanges],
         undoStack: undoStack.slice(0, -1),

@@ -2,10 +2,8 @@ import { listAffectedEmployeeIds, listEmployeeIds } from '@smena/functions/domai
 import { findAddedConflicts, findConflicts } from '@smena/functions/domain/schedule/conflicts';
 import { useTranslation } from 'react-i18next';
 import { isTransientError } from '../../services/command.service';
-import { getScheduleQuery, publishSchedule } from '../../services/schedule.service';
-import { getSubscription } from '../../services/subscription.service';
 import { requestConfirmation } from '../../stores/overlay.store';
-import { flushEdits } from '../../stores/scheduleEditor.store';
+import { publishChanges, publishDraft } from '../../stores/schedulePublication';
 import { showErrorToast, showToast } from '../../utils/feedback';
 
 /** Returns the handler of Publish and Publish changes. It calls `onBlocked` when conflicts stand in the way. */
@@ -41,13 +39,7 @@ export const usePublishing = (editor, onBlocked) => {
             return;
         }
         try {
-            await flushEdits(scheduleId);
-            if (!isPublished) {
-                await publishSchedule(
-                    scheduleId,
-                    getSubscription(getScheduleQuery(scheduleId)).getState().data.version,
-                );
-            }
+            await (isPublished ? publishChanges(scheduleId, edits) : publishDraft(scheduleId, shifts));
             showToast(t(isPublished ? 'schedule.publish.changesDone' : 'schedule.publish.done'));
         } catch (error) {
             if (error.reason === 'blocking_conflicts') {
