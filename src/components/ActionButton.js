@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useIsOffline } from '../stores/connection.store';
 import AppIcon from './AppIcon';
@@ -9,12 +9,13 @@ const VARIANTS = {
     primary: { classes: 'bg-accent-fill px-3', tone: 'inverse', textVariant: 'button' },
     secondary: { classes: 'border border-border bg-surface px-3', tone: 'primary', textVariant: 'button' },
     danger: { classes: 'border border-border bg-surface px-3', tone: 'danger', textVariant: 'button' },
+    stacked: { classes: 'border border-border bg-surface px-1', tone: 'primary', textVariant: 'caption' },
     link: { classes: 'px-2', tone: 'accent', textVariant: 'label' },
 };
 
 /**
  * While a promise from `onPress` is pending the button shows a spinner and ignores presses. `requiresConnection`
- * disables it offline. `children` follow the label.
+ * disables it offline. `children` follow the label, or the icon in the `stacked` variant, whose label is under its icon.
  */
 const ActionButton = ({
     label,
@@ -31,6 +32,8 @@ const ActionButton = ({
 }) => {
     const [runAction, isRunning] = useAsyncAction(onPress);
     const isUnavailable = (useIsOffline() && requiresConnection) || isDisabled;
+    const isStacked = variant === 'stacked';
+    const iconView = isRunning ? <Spinner tone={tone} /> : icon && <AppIcon name={icon} size={16} tone={iconTone} />;
     return (
         <Pressable
             role="button"
@@ -38,14 +41,20 @@ const ActionButton = ({
             aria-busy={isRunning}
             disabled={isUnavailable || isRunning}
             onPress={() => runAction()}
-            className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-md py-1.5 active:opacity-70 ${VARIANTS[variant].classes} ${isUnavailable ? 'opacity-40' : ''} ${className}`}
+            className={`min-h-11 items-center justify-center rounded-md active:opacity-70 ${isStacked ? 'py-0.5' : 'flex-row gap-1.5 py-1.5'} ${VARIANTS[variant].classes} ${isUnavailable ? 'opacity-40' : ''} ${className}`}
         >
-            {isRunning ? <Spinner tone={tone} /> : null}
-            {icon && !isRunning ? <AppIcon name={icon} size={16} tone={iconTone} /> : null}
+            {isStacked ? (
+                <View className="min-h-5 flex-row items-center gap-1">
+                    {iconView}
+                    {children}
+                </View>
+            ) : (
+                iconView
+            )}
             <AppText variant={VARIANTS[variant].textVariant} tone={tone} className="shrink text-center">
                 {label}
             </AppText>
-            {children}
+            {isStacked ? null : children}
         </Pressable>
     );
 };

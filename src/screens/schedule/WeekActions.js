@@ -1,8 +1,9 @@
 import { isSuggestible } from '@smena/functions/domain/suggestions/problem';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
-import ButtonRow from '../../components/ButtonRow';
 import CountBadge from '../../components/CountBadge';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import CheckSheet from './sheets/CheckSheet';
 import { useSuggesting } from './suggestions/useSuggesting';
 import { usePublishing } from './usePublishing';
@@ -20,11 +21,15 @@ const WeekActions = ({ editor }) => {
     const countedConflicts = conflicts.filter(isFlaggedConflict);
     const blockingCount = countedConflicts.filter(({ isBlocking }) => isBlocking).length;
     const badgeCount = blockingCount || countedConflicts.length;
+    const isEmpty = shifts.length === 0;
+    const canPublish = isPublished ? edits.changes.length > 0 : !isEmpty;
+    const variant = useIsTablet() || !canPublish ? 'secondary' : 'stacked';
     return (
-        <ButtonRow>
-            {shifts.length === 0 || shifts.some((shift) => isSuggestible(shift, Date.now())) ? (
+        <View className="flex-row gap-1.5">
+            {isEmpty || shifts.some((shift) => isSuggestible(shift, Date.now())) ? (
                 <ActionButton
-                    variant="secondary"
+                    variant={variant}
+                    className="grow"
                     icon="zap"
                     iconTone="purple"
                     label={t('suggestions.action')}
@@ -32,24 +37,28 @@ const WeekActions = ({ editor }) => {
                     onPress={suggestShifts}
                 />
             ) : null}
-            <ActionButton
-                variant="secondary"
-                label={t('schedule.check.action')}
-                isDisabled={shifts.length === 0}
-                onPress={() => openCheck(false)}
-            >
-                {badgeCount > 0 ? (
-                    <CountBadge count={badgeCount} tone={blockingCount > 0 ? 'danger' : 'warning'} />
-                ) : null}
-            </ActionButton>
-            {isPublished && edits.changes.length === 0 ? null : (
+            {isEmpty ? null : (
                 <ActionButton
+                    variant={variant}
+                    className="grow"
+                    icon="check-circle"
+                    label={t('schedule.check.action')}
+                    onPress={() => openCheck(false)}
+                >
+                    {badgeCount > 0 ? (
+                        <CountBadge count={badgeCount} tone={blockingCount > 0 ? 'danger' : 'warning'} />
+                    ) : null}
+                </ActionButton>
+            )}
+            {canPublish ? (
+                <ActionButton
+                    className="shrink grow"
                     label={t(isPublished ? 'schedule.publish.changesAction' : 'schedule.publish.action')}
-                    isDisabled={!isEditable || (!isPublished && shifts.length === 0)}
+                    isDisabled={!isEditable}
                     onPress={publishWeek}
                 />
-            )}
-        </ButtonRow>
+            ) : null}
+        </View>
     );
 };
 

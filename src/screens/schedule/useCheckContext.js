@@ -7,8 +7,11 @@ import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useEmployees } from '../../hooks/useOrganization';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { isTransientError } from '../../services/command.service';
 import { cacheCheckInput, fetchCheckInput, readCachedCheckInput } from '../../services/schedule.service';
 import { useIsOffline } from '../../stores/connection.store';
+
+const RETRY_DELAY_MS = 5000;
 
 const EMPTY_INPUT = {
     minRestMinutes: DEFAULT_POLICY.minRestMinutes,
@@ -26,6 +29,7 @@ const EMPTY_INPUT = {
 export const useCheckContext = (scheduleId, week, employeeIds) => {
     const { records: employees } = useEmployees();
     const [loaded, setLoaded] = useState(null);
+    const [failure, setFailure] = useState(null);
     const lastRequestRef = useRef(null);
     const isWatched = [useContext(ScreenFocusContext), useIsAppActive(), !useIsOffline()].every(Boolean);
 
@@ -41,7 +45,12 @@ export const useCheckContext = (scheduleId, week, employeeIds) => {
     });
     // The server repeats the check before it publishes, so a failed reload only leaves the hints outdated.
     const refreshCheck = useStableCallback((extraIds) =>
-        loadInput(extraIds).catch(() => (lastRequestRef.current = null)),
+        loadInput(extraIds).catch((error) => {
+            if (isTransientError(error)) {
+                setFailure({ scheduleId, ids: [...(lastRequestRef.current ?? []), ...(extraIds ?? [])] });
+            }
+            lastRequestRef.current = null;
+        }),
     );
     const includeEmployees = useStableCallback((ids) => {
         if (isWatched && ids.some((id) => !lastRequestRef.current?.has(id))) {
@@ -66,6 +75,15 @@ export const useCheckContext = (scheduleId, week, employeeIds) => {
             refreshCheck();
         }
     }, [scheduleId, isWatched, refreshCheck]);
+    useEffect(() => {
+        if (isWatched && failure?.scheduleId === scheduleId) {
+            const timer = setTimeout(() => {
+                setFailure(null);
+                refreshCheck(failure.ids);
+            }, RETRY_DELAY_MS);
+            return () => clearTimeout(timer);
+        }
+    }, [failure, scheduleId, isWatched, refreshCheck]);
     useEffect(() => includeEmployees(employeeIds), [employeeIds, includeEmployees]);
 
     const input = loaded?.scheduleId === scheduleId ? loaded.input : EMPTY_INPUT;

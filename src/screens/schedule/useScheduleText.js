@@ -5,6 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useEmployees } from '../../hooks/useOrganization';
 
+const describeRest = (t, restMinutes) =>
+    restMinutes === 0
+        ? t('schedule.noRest')
+        : t(restMinutes % 60 === 0 ? 'schedule.conflicts.short_rest' : 'schedule.shortRestWithMinutes', {
+              hours: Math.floor(restMinutes / 60),
+              minutes: Math.floor(restMinutes % 60),
+          });
+
 /** Texts about weeks, shifts and conflicts in the app's language. */
 export const useScheduleText = () => {
     const { t } = useTranslation();
@@ -28,7 +36,9 @@ export const useScheduleText = () => {
                     target: weeklyHours,
                 }),
             describeConflict: ({ type, restMinutes, weekMinutes }) =>
-                t(`schedule.conflicts.${type}`, { hours: (restMinutes ?? weekMinutes ?? 0) / 60 }),
+                type === 'short_rest'
+                    ? describeRest(t, restMinutes)
+                    : t(`schedule.conflicts.${type}`, { hours: (weekMinutes ?? 0) / 60 }),
         }),
         [t, formatDateRange, employeesById],
     );
