@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { getContractState } from '../../functions/domain/documents/records.js';
 import { buildSearchTerms, listQueryTerms } from '../../functions/domain/documents/searchTerms.js';
-import { fillTemplate, getFieldLabel, listTemplateFields } from '../../functions/domain/documents/templates.js';
+import {
+    fillTemplate,
+    getFieldLabel,
+    isPrintableText,
+    listTemplateFields,
+} from '../../functions/domain/documents/templates.js';
 import { findItemBySerial, getSerialKey } from '../../functions/domain/equipment.js';
 import { MAX_FILE_BYTES } from '../../functions/domain/limits.js';
 import {
@@ -85,6 +90,28 @@ test('a template asks for its declared fields and its placeholders, under readab
         'JMBG',
         'Broj računa',
     ]);
+});
+
+test.each([' Broj računa ', 'BROJ_RAČUNA', 'brojRacuna', 'Broj\u00a0 rac\u030cuna', 'Број рачуна'])(
+    'the placeholder %j uses its declared field',
+    (placeholder) => {
+        const template = { fields: ['Broj računa'], body: `{{${placeholder}}}` };
+        expect(listTemplateFields(template)).toEqual(['Broj računa']);
+        expect(fillTemplate(template, new Map([['Broj računa', '160-1']]), 'sr')).toEqual({ body: '160-1', rows: [] });
+    },
+);
+
+test('declared fields with similar names keep their own values', () => {
+    const template = { fields: ['Suma', 'Šuma'], body: '{{Šuma}} {{Suma}}' };
+    expect(fillTemplate(template, new Map(Object.entries({ Suma: '1', Šuma: '2' })), 'sr').body).toBe('2 1');
+});
+
+test.each([
+    ['Ђорђе „Śekloća“ — № 5, 1\u00a0250,50 €\r\n© ½ Ω c\u030c', true],
+    ['Thanks 👍', false],
+    ['王伟', false],
+])('the field value %j is printable: %s', (value, isPrintable) => {
+    expect(isPrintableText(value)).toBe(isPrintable);
 });
 
 test('a serial key ignores letter case and surrounding spaces, and keeps different serials apart', () => {

@@ -80,14 +80,16 @@ test('a template without a body prints its fields, in the manager’s language',
     expect(pages[0].text).toContain('Име Ana Shirt size XL За работодателя');
 });
 
-test('generateDocument refuses a missing value and an employee out of scope, and a retry makes one document', async () => {
+test('generateDocument refuses a missing or unprintable value and an employee out of scope, and a retry makes one document', async () => {
     const { ana, georgi } = company.employees;
     const template = await createTemplate({ fields: ['toString'] });
     const payload = { templateId: template.id, employeeId: ana.id, fieldValues: { toString: 'value' } };
-    await expect(runCommand(manager, 'generateDocument', { ...payload, fieldValues: {} })).rejects.toMatchObject({
-        reason: 'invalid_input',
-        field: 'fieldValues.toString',
-    });
+    for (const fieldValues of [{}, { toString: '王伟' }]) {
+        await expect(runCommand(manager, 'generateDocument', { ...payload, fieldValues })).rejects.toMatchObject({
+            reason: 'invalid_input',
+            field: 'fieldValues.toString',
+        });
+    }
     await expect(runCommand(manager, 'generateDocument', { ...payload, employeeId: georgi.id })).rejects.toMatchObject({
         reason: 'out_of_scope',
     });

@@ -5,7 +5,13 @@ import { announceStatus } from '../../documents/announcements.js';
 import { buildDocumentAudit } from '../../documents/audit.js';
 import { CommandError } from '../../domain/CommandError.js';
 import { buildSearchTerms } from '../../domain/documents/searchTerms.js';
-import { fillTemplate, getKnownValue, listTemplateFields, templateSchema } from '../../domain/documents/templates.js';
+import {
+    fillTemplate,
+    getKnownValue,
+    isPrintableText,
+    listTemplateFields,
+    templateSchema,
+} from '../../domain/documents/templates.js';
 import { DEFAULT_LOCALE, LOCALES } from '../../domain/formatting.js';
 import { getMediaUrl, PDF_TYPE } from '../../domain/media.js';
 import { getFullName } from '../../domain/records.js';
@@ -58,7 +64,10 @@ export default {
     schema: z.object({
         templateId: idSchema,
         employeeId: idSchema,
-        fieldValues: withDefault(z.record(z.string(), commentSchema), {}),
+        fieldValues: withDefault(
+            z.record(z.string(), commentSchema.refine(isPrintableText, 'has a character that the embedded font lacks')),
+            {},
+        ),
         date: dateSchema.nullish(),
     }),
     execute: async (context, payload) => {

@@ -1,10 +1,10 @@
 import {
-    fieldValueSchema,
     getKnownValue,
     isKnownField,
+    isPrintableText,
     listTemplateFields,
 } from '@smena/functions/domain/documents/templates';
-import { idSchema } from '@smena/functions/domain/schemas';
+import { commentSchema, idSchema } from '@smena/functions/domain/schemas';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -14,7 +14,11 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { getDeviceDate } from '../../utils/deviceDate';
 
-const formSchema = z.object({ templateId: idSchema, employeeId: idSchema, values: z.array(fieldValueSchema) });
+const formSchema = z.object({
+    templateId: idSchema,
+    employeeId: idSchema,
+    values: z.array(commentSchema.min(1).refine(isPrintableText, 'documents.generate.unprintable')),
+});
 
 /**
  * The form that generates a document. A template's field names are arbitrary text, so `values` is indexed like
