@@ -2,13 +2,14 @@ import { Pressable, View } from 'react-native';
 import AppText from './AppText';
 
 /** `role` is `tab` for one choice of several, `checkbox` for a toggle, or `button`. */
-const Pill = ({ label, isSelected = false, onPress, role = 'tab', accessibilityLabel = label }) => (
+const Pill = ({ label, isSelected = false, onPress, onLayout, role = 'tab', accessibilityLabel = label }) => (
     <Pressable
         role={role}
         aria-label={accessibilityLabel}
         aria-selected={role === 'tab' ? isSelected : undefined}
         aria-checked={role === 'checkbox' ? isSelected : undefined}
         onPress={() => onPress()}
+        onLayout={onLayout}
         className="min-h-11 min-w-11 justify-center active:opacity-60"
     >
         <View
