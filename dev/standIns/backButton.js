@@ -5,4 +5,5 @@ export const backButton = {
         window.addEventListener('keydown', handleKeyDown, true);
         return () => window.removeEventListener('keydown', handleKeyDown, true);
     },
+    leaveApp: () => console.info('A phone would now show its home screen.'),
 };

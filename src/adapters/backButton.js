@@ -9,4 +9,6 @@ export const backButton = {
         });
         return () => subscription.remove();
     },
+    /** Runs Android's default action for the button on an app's first screen. */
+    leaveApp: () => BackHandler.exitApp(),
 };

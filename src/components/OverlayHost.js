@@ -9,7 +9,9 @@ const OverlayHost = ({ isHidden = false, children }) => {
     const overlays = useOverlayStore((state) => state.overlays);
     const topOverlay = overlays.filter(({ isVisible }) => isVisible).at(-1);
     const handlesBackButton = isHidden || Boolean(topOverlay);
-    const handleBackPress = useStableCallback(() => !isHidden && topOverlay.onClose());
+    const handleBackPress = useStableCallback(() =>
+        isHidden ? getServices().backButton.leaveApp() : topOverlay.onClose(),
+    );
     useEffect(
         () => (handlesBackButton ? getServices().backButton.subscribe(handleBackPress) : undefined),
         [handlesBackButton, handleBackPress],

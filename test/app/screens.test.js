@@ -153,6 +153,19 @@ describe.each(Object.entries(WINDOW_SIZES))('on a %s', (_device, size) => {
     });
 });
 
+test('a screen that throws offers Back and Retry, which opens it again', async () => {
+    const useManager = jest.spyOn(require('../../src/hooks/useOrganization'), 'useManager');
+    await openRoute('Settings');
+    useManager.mockReturnValue({ employeeName: {} });
+    await pressButton(/^Language/);
+    expect(screen.getByText('This screen stopped working')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Back' })).toBeVisible();
+    expect(consoleMessages.splice(0)).not.toEqual([]);
+    useManager.mockRestore();
+    await pressButton('Retry');
+    expect(screen.getByText('Change PIN')).toBeVisible();
+});
+
 test('a form shrinks by the part that the keyboard covers', async () => {
     await openRoute('BonusForm');
     await act(async () =>
@@ -177,10 +190,14 @@ test('the back button dismisses the keyboard and asks before it discards a form,
     expect(screen.getByDisplayValue('1500')).toBeVisible();
 });
 
-test('the lock screen hides an open sheet, and the back button does not reach it', async () => {
+test('the lock screen hides an open sheet, and the back button leaves the app without reaching it', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
     await pressBackButton();
     await act(async () => useLockStore.setState({ isLocked: true }));
     await pressBackButton();
+    expect(exitApp).toHaveBeenCalledTimes(1);
+    await pressButton('Sign out');
+    await pressButton('Cancel');
     expect(screen.getByText('Discard your changes?', { includeHiddenElements: true })).not.toBeVisible();
     for (const digit of '2580') {
         await pressButton(digit);
