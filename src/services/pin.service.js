@@ -5,7 +5,13 @@ import { bytesToHex } from '@noble/hashes/utils';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { getServices } from '../context/appServices';
-import { deserializeValue, readStoredValue, serializeValue, writeStoredValue } from './storage.service';
+import {
+    deserializeValue,
+    readStoredValue,
+    serializeValue,
+    throwStorageError,
+    writeStoredValue,
+} from './storage.service';
 
 export const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 6;
@@ -29,7 +35,7 @@ const pinRecordSchema = z.object({
 const hashSecret = (secret, salt) => bytesToHex(pbkdf2(sha256, secret, salt, { c: HASH_ITERATION_COUNT }));
 
 const writePinRecord = async (record) => {
-    await getServices().keychain.write(serializeValue(record));
+    await getServices().keychain.write(serializeValue(record)).catch(throwStorageError);
     return record;
 };
 
@@ -40,12 +46,16 @@ export const clearPinRecord = async () => {
 };
 
 /**
- * Loads the manager's record. It clears one that belongs to another manager, or that iOS kept after an uninstall.
+ * Loads the manager's record. It clears one that belongs to another manager, that iOS kept after an uninstall, or
+ * that the keychain can no longer decrypt.
  *
  * @type {(managerId: string) => Promise<?PinRecord>}
  */
 export const loadPinRecord = async (managerId) => {
-    const record = deserializeValue(await getServices().keychain.read(), pinRecordSchema);
+    const text = await getServices()
+        .keychain.read()
+        .catch((error) => console.warn('PIN record is unreadable', error.message));
+    const record = deserializeValue(text, pinRecordSchema);
     const isUsable = record?.managerId === managerId && record.failedAttemptCount < MAX_PIN_ATTEMPT_COUNT;
     if (isUsable && (await readStoredValue(INSTALLATION_KEY, z.boolean()))) {
         return record;
@@ -93,5 +103,6 @@ export const recordBiometricAttempt = async (record, prompt) => {
         .biometrics.read(prompt)
         .catch(() => null);
     const isCorrect = secret && hashSecret(secret, record.salt) === record.biometricSecretHash;
-    return isCorrect ? writePinRecord({ ...record, failedAttemptCount: 0 }) : null;
+    // A full device cannot reset the count of wrong PINs, which is no reason to refuse the fingerprint.
+    return isCorrect ? writePinRecord({ ...record, failedAttemptCount: 0 }).catch(() => record) : null;
 };

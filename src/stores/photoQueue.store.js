@@ -13,27 +13,29 @@ import { isTransientError } from '../services/command.service';
 import { recordHandover } from '../services/equipment.service';
 import { localFileSchema } from '../services/localFile.service';
 import { deleteFile, importFile } from '../services/media.service';
-import { readStoredValue, writeStoredValue } from '../services/storage.service';
+import { readStoredEntries, writeStoredValue } from '../services/storage.service';
+import { useDataLossStore } from './dataLoss.store';
 import { useSessionStore } from './session.store';
 
 const PHOTO_DIRECTORY = 'photos';
 const EMPTY_QUEUE = { drafts: {}, submissions: [], uploads: [] };
 
 const photosSchema = z.array(localFileSchema);
-const queueSchema = z.object({
-    drafts: z.record(z.string(), z.object({ values: z.record(z.string(), z.string()), photos: photosSchema })),
-    submissions: z.array(
-        z.object({ id: z.string(), title: z.string(), photos: photosSchema, submittedAt: z.number() }),
-    ),
-    uploads: z.array(
-        z.object({
-            handoverId: z.string(),
-            title: z.string(),
-            photo: localFileSchema,
-            failureReason: z.string().nullable(),
-        }),
-    ),
-});
+const createQueueSchema = ({ listOf, recordOf }) =>
+    z.object({
+        drafts: recordOf(z.object({ values: z.record(z.string(), z.string()), photos: photosSchema })),
+        submissions: listOf(
+            z.object({ id: z.string(), title: z.string(), photos: photosSchema, submittedAt: z.number() }),
+        ),
+        uploads: listOf(
+            z.object({
+                handoverId: z.string(),
+                title: z.string(),
+                photo: localFileSchema,
+                failureReason: z.string().nullable(),
+            }),
+        ),
+    });
 
 const storageMutex = new Mutex();
 const inFlightSubmissionIds = new Set();
@@ -63,10 +65,16 @@ const updateQueue = async (managerId, getChanges) => {
     const storageKey = `photoQueue/${managerId}`;
     await storageMutex.acquire();
     try {
-        const previousQueue = (await readStoredValue(storageKey, queueSchema)) ?? EMPTY_QUEUE;
+        const { value: previousQueue = EMPTY_QUEUE, isCorrupt } = await readStoredEntries(
+            storageKey,
+            createQueueSchema,
+        );
+        if (isCorrupt) {
+            useDataLossStore.setState({ photoQueue: true });
+        }
         const { drafts, ...lists } = { ...previousQueue, ...getChanges(previousQueue) };
         const queue = { ...lists, drafts: pickBy(drafts, ({ photos }) => photos.length > 0) };
-        if (!isEqual(queue, previousQueue)) {
+        if (isCorrupt || !isEqual(queue, previousQueue)) {
             await writeStoredValue(storageKey, queue);
         }
         if (useSessionStore.getState().session?.managerId === managerId) {

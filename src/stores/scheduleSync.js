@@ -1,8 +1,9 @@
 import { mapValues, pick, pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import i18n from '../i18n';
-import { readStoredValue, writeStoredValue } from '../services/storage.service';
+import { readStoredEntries, writeStoredValue } from '../services/storage.service';
 import { showToast } from '../utils/feedback';
+import { useDataLossStore } from './dataLoss.store';
 import { hasUnsavedEdits, NO_EDITS, useScheduleEditorStore } from './scheduleEditor.store';
 import { ScheduleSaver } from './ScheduleSaver';
 
@@ -36,8 +37,10 @@ export const startScheduleSync = (managerId) => {
     let isStopped = false;
 
     const handleChange = ({ editsBySchedule }) => {
-        pendingWrite = writeStoredValue(storageKey, selectStoredEdits(editsBySchedule)).catch(() =>
-            showToast(i18n.t('schedule.storageFull'), 'warning'),
+        pendingWrite = writeStoredValue(storageKey, selectStoredEdits(editsBySchedule)).catch(
+            () =>
+                Object.values(editsBySchedule).some(hasUnsavedEdits) &&
+                showToast(i18n.t('schedule.storageFull'), 'warning'),
         );
         for (const [scheduleId, edits] of Object.entries(editsBySchedule)) {
             if (hasUnsavedEdits(edits)) {
@@ -50,13 +53,16 @@ export const startScheduleSync = (managerId) => {
         }
     };
     const unsubscribe = useScheduleEditorStore.subscribe(handleChange);
-    readStoredValue(storageKey, z.record(z.string(), storedEditsSchema)).then((storedEdits) => {
-        if (storedEdits && !isStopped) {
-            useScheduleEditorStore.setState({
-                editsBySchedule: mapValues(storedEdits, (edits) => ({ ...NO_EDITS, ...edits })),
-            });
-        }
-    });
+    readStoredEntries(storageKey, ({ recordOf }) => recordOf(storedEditsSchema))
+        .catch(() => ({ isCorrupt: true }))
+        .then(({ value: storedEdits = {}, isCorrupt }) => {
+            if (!isStopped && (isCorrupt || Object.keys(storedEdits).length > 0)) {
+                useDataLossStore.setState({ scheduleEdits: isCorrupt });
+                useScheduleEditorStore.setState({
+                    editsBySchedule: mapValues(storedEdits, (edits) => ({ ...NO_EDITS, ...edits })),
+                });
+            }
+        });
 
     return () => {
         isStopped = true;

@@ -6,8 +6,9 @@ import { authenticateWithProvider, discardCredentials, onAuthenticatedIdChanged 
 import { clearCache, openCache } from '../services/cache.service';
 import { getManagerQuery, saveManagerPreferences } from '../services/organization.service';
 import { clearPinRecord, loadPinRecord } from '../services/pin.service';
-import { readStoredValue, removeStoredValue, writeStoredValue } from '../services/storage.service';
+import { assertFreeStorage, readStoredEntries, removeStoredValue, writeStoredValue } from '../services/storage.service';
 import { closeSubscriptions, getSubscription } from '../services/subscription.service';
+import { useDataLossStore } from './dataLoss.store';
 import { resetLock, watchBackgroundTime } from './lock.store';
 import { clearOverlays } from './overlay.store';
 import { startScheduleSync } from './scheduleSync';
@@ -15,6 +16,7 @@ import { endSession, useSessionStore } from './session.store';
 import { useSettingsStore } from './settings.store';
 
 const SESSION_KEY = 'session';
+const MAX_CREDENTIALS_LENGTH = 8000;
 const sessionSchema = z.object({
     managerId: z.string(),
     unitIds: z.array(z.string()).min(1),
@@ -31,6 +33,7 @@ const releaseSession = (endReason) => {
     closeSubscriptions();
     resetLock(null);
     clearOverlays();
+    useDataLossStore.setState(useDataLossStore.getInitialState());
     pendingTeardown = Promise.allSettled([
         removeStoredValue(SESSION_KEY),
         clearCache(),
@@ -87,7 +90,7 @@ const startSession = (session, pinRecord) => {
 
 /** @type {() => Promise<void>} Resumes the stored session without waiting for the network. */
 export const restoreSession = async () => {
-    const session = await readStoredValue(SESSION_KEY, sessionSchema);
+    const { value: session, isCorrupt } = await readStoredEntries(SESSION_KEY, () => sessionSchema);
     const pinRecord = session && (await loadPinRecord(session.managerId));
     // Only a fresh sign-in may choose a PIN, so a session without one is not resumed.
     if (pinRecord && !isExpired(session)) {
@@ -95,12 +98,14 @@ export const restoreSession = async () => {
         return;
     }
     releaseSession('expired');
-    useSessionStore.setState({ endReason: pinRecord ? 'expired' : null });
+    useSessionStore.setState({ endReason: session || isCorrupt ? 'expired' : null });
 };
 
 /** @type {(provider: 'entra' | 'google') => Promise<void>} */
 export const signIn = async (provider) => {
     await pendingTeardown;
+    // Firebase Auth stores its credentials itself, and has no error code for a full device.
+    await assertFreeStorage(MAX_CREDENTIALS_LENGTH);
     const session = await authenticateWithProvider(provider);
     if (session) {
         const pinRecord = await loadPinRecord(session.managerId);
