@@ -5,7 +5,7 @@ import { formatDate, LOCALES } from '../formatting.js';
 import messages from '../messages/documents.js';
 import { getFullName } from '../records.js';
 import { transliterate } from '../search.js';
-import { commentSchema, withDefault } from '../schemas.js';
+import { withDefault } from '../schemas.js';
 
 /** @typedef {{employee: object, unitName: string, managerName: string, date: string, locale: string}} TemplateContext */
 
