@@ -166,6 +166,15 @@ describe('swaps', () => {
         expect(await listPushKeys(djordje)).toEqual(['requests.swap.rejected']);
     });
 
+    test('a swap stays outdated after its shift changes hands and returns', async () => {
+        const shift = buildShift(DATES[0], '06:00-14:00', ana);
+        await publishWeek(shift);
+        const swapId = await createSwap(shift, luka);
+        await runAsLocal('coverShift', { shiftId: shift.id, holderId: ana.id, employeeId: djordje.id });
+        await runAsLocal('coverShift', { shiftId: shift.id, holderId: djordje.id, employeeId: ana.id });
+        await expect(decideSwap(swapId)).rejects.toMatchObject({ reason: 'shift_changed', problem: 'reassigned' });
+    });
+
     test('a swap of a deleted, reassigned or ended shift says why, and a draft refuses an overlap', async () => {
         const [deletedShift, reassignedShift, overlappingShift] = [0, 1, 2].map((index) =>
             buildShift(DATES[index], '06:00-14:00', ana),
