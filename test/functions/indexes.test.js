@@ -34,6 +34,7 @@ jest.mock('firebase/firestore', () => ({
 jest.mock('../../src/context/appServices', () => ({ getServices: () => ({ firebase: {} }) }));
 jest.mock('../../src/services/cache.service', () => ({}));
 jest.mock('../../src/services/command.service', () => ({}));
+jest.mock('../../src/services/storage.service', () => ({}));
 jest.mock('../../src/services/subscription.service', () => ({ readLiveData: jest.fn(), getSubscription: jest.fn() }));
 
 const SERVER_QUERY_PATTERN = /\.(collection|collectionGroup|where|orderBy|list|listWhereIn|count)\(/;
