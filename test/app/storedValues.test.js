@@ -1,6 +1,7 @@
 // Starts index.js on a device that holds STORED_VALUES. They are what version 1 of the format wrote, so a change
 // of format adds a migration and a new fixture, and leaves these as they are.
 import AsyncStorage, { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { DAY_MS } from '@smena/functions/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { flushUpdates, launchApp, loadRootComponent } from '../support/app/launchApp';
@@ -119,6 +120,19 @@ describe('with a corrupt language, which falls back to the device’s', () => {
         await launchDevice(corruptValues(CORRUPT_TEXTS[0], key));
         expect(screen.getByText('Your session has ended. Sign in again.')).toBeVisible();
         expect(JSON.parse(await AsyncStorage.getItem(EDITS_KEY)).value).toEqual(storedEdits);
+    });
+
+    const buildSessionText = (fields) =>
+        JSON.stringify({ value: { ...STORED_VALUES.storage['smena/session'].value, ...fields } });
+
+    test.each([
+        ['is seven days old', { 'smena/session': buildSessionText({ authenticatedAt: Date.now() - 7 * DAY_MS }) }],
+        ['has the PIN of another manager', { 'smena/session': buildSessionText({ managerId: 'jelena' }) }],
+        ['has a PIN from before the app was reinstalled', { 'smena/isInstalled': '' }],
+    ])('a session that %s is not resumed, and its cache is cleared', async (_description, textsByKey) => {
+        await launchDevice({ ...corruptValues(''), ...textsByKey });
+        expect(screen.getByText('Your session has ended. Sign in again.')).toBeVisible();
+        expect(await STORES.cache.getAllKeys()).toEqual([]);
     });
 
     test('a PIN record that the keychain cannot decrypt is replaced after a sign-in', async () => {
