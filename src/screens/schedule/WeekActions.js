@@ -1,6 +1,6 @@
 import { isSuggestible } from '@smena/functions/domain/suggestions/problem';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import CountBadge from '../../components/CountBadge';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -24,8 +24,9 @@ const WeekActions = ({ editor }) => {
     const isEmpty = shifts.length === 0;
     const canPublish = isPublished ? edits.changes.length > 0 : !isEmpty;
     const variant = useIsTablet() || !canPublish ? 'secondary' : 'stacked';
+    const hasLargeText = useWindowDimensions().fontScale > 1;
     return (
-        <View className="flex-row gap-1.5">
+        <View className={`max-w-full flex-row gap-1.5 ${hasLargeText ? 'flex-wrap' : ''}`}>
             {isEmpty || shifts.some((shift) => isSuggestible(shift, Date.now())) ? (
                 <ActionButton
                     variant={variant}
