@@ -75,3 +75,9 @@ export const warmFunctions = async () => {
         ),
     );
 };
+
+/** @type {() => Promise<Response>} */
+export const clearFirestore = () =>
+    fetch(`${getOrigin(ports.firestore)}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`, {
+        method: 'DELETE',
+    });
