@@ -28,6 +28,7 @@ for (const [variant, { isEmpty, locale = 'en', ...options }] of Object.entries(V
 )) {
     const page = await openDevice(browser, { locale, timezoneId: 'Europe/Belgrade', ...options });
     const captureScreen = async (name) => {
+        await page.locator('[aria-busy=true]:not([role=button]):visible').first().waitFor({ state: 'hidden' });
         await page.screenshot({ path: `build/screens/${variant}/${name}.png` });
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         violations

@@ -33,7 +33,7 @@ const MapView = ({ size, viewport, pins, renderPin }) => {
     const projection = useMemo(() => createProjection(size, viewport), [size, viewport]);
     const outline = useMemo(() => geoPath(projection)(countries), [projection, countries]);
     return (
-        <div className="absolute inset-0 bg-info-soft">
+        <div aria-busy={!countries} className="absolute inset-0 bg-info-soft">
             <svg aria-hidden width={size.width} height={size.height}>
                 <path d={outline} fill={colors.muted} stroke={colors.tertiary} strokeWidth={0.5} />
             </svg>

@@ -11,7 +11,11 @@ const UPLOAD_ICONS = { waiting: 'upload-cloud', failed: 'alert-circle' };
 const TileContent = ({ source }) => {
     const { file, uri, error, reportUnreadable } = useMediaFile(source, { isThumbnail: true });
     if (!file) {
-        return <AppIcon name={error ? 'cloud-off' : 'image'} tone="tertiary" />;
+        return (
+            <View aria-busy={!error}>
+                <AppIcon name={error ? 'cloud-off' : 'image'} tone="tertiary" />
+            </View>
+        );
     }
     if (file.contentType === PDF_TYPE) {
         return <AppIcon name="file-text" size={26} tone="accent" />;

@@ -1,5 +1,7 @@
 import { getFullName } from '@smena/functions/domain/records';
+import { hasRole } from '@smena/functions/domain/schedule/conflicts';
 import { rankCandidates } from '@smena/functions/domain/schedule/ranking';
+import { union } from 'es-toolkit/array';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
@@ -27,11 +29,19 @@ const CandidateList = ({ shift, weekShifts, people, header, getItemProps }) => {
     const { t } = useTranslation();
     const { describeHours } = useScheduleText();
     const { byId: unitsById } = useUnits();
-    const { staff, otherEmployees, checkContext, checkedIds, includeEmployees } = people;
+    const { staff, otherEmployees, neighbors, checkContext, checkedIds, includeEmployees } = people;
     const [otherCount, setOtherCount] = useState(0);
-    const everyone = useMemo(() => [...staff, ...otherEmployees], [staff, otherEmployees]);
+    // When nobody on the staff fits, neighbors who have the role are listed without being asked for.
+    const firstPage = useMemo(() => {
+        const colleagues = staff.filter(({ id }) => id !== shift.employeeId);
+        const [best] = rankCandidates(shift, colleagues, weekShifts, checkContext);
+        const qualified =
+            best?.fit === 'available' ? [] : neighbors.filter((employee) => hasRole(employee, shift.role));
+        return [...staff, ...qualified.slice(0, OTHER_PEOPLE_PAGE_SIZE)];
+    }, [staff, neighbors, shift, weekShifts, checkContext]);
+    const everyone = useMemo(() => union(firstPage, otherEmployees), [firstPage, otherEmployees]);
     const { query, setQuery, results } = useSearch(everyone, getEmployeeSearchText);
-    const shownCount = staff.length + otherCount + (query ? OTHER_PEOPLE_PAGE_SIZE : 0);
+    const shownCount = firstPage.length + otherCount + (query ? OTHER_PEOPLE_PAGE_SIZE : 0);
     const employees = useMemo(
         () => results.slice(0, shownCount).filter(({ id }) => id !== shift.employeeId),
         [results, shownCount, shift.employeeId],

@@ -6,7 +6,8 @@ import { useCheckContext } from './useCheckContext';
 
 /**
  * The people of one location's week, and the data to check them. `staff` are the active people of the nearest unit
- * that has any, and those on `shifts`; `otherEmployees` are the rest of the manager's scope.
+ * that has any, and those on `shifts`; `otherEmployees` are the rest of the manager's scope, and `neighbors`
+ * those of them under the same parent unit.
  */
 export const useWeekStaff = (location, { scheduleId, week, shifts }) => {
     const { records: employees } = useEmployees();
@@ -32,9 +33,10 @@ export const useWeekStaff = (location, { scheduleId, week, shifts }) => {
         return {
             staff: [...localEmployees, ...visitors],
             otherEmployees,
+            neighbors: otherEmployees.filter(({ unitPath }) => unitPath.includes(location.unitPath[1])),
             employeeIds: [...visitorIds, ...localEmployees.map(({ id }) => id)],
         };
-    }, [localEmployees, remoteEmployees, visitorKey]);
+    }, [localEmployees, remoteEmployees, visitorKey, location.unitPath]);
 
     return { ...people, ...useCheckContext(scheduleId, week, employeeIds) };
 };
