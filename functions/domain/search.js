@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit/function';
+
 // prettier-ignore
 const TRANSLITERATIONS = {
     а: 'a', б: 'b', в: 'v', г: 'g', д: 'd', ђ: 'd', е: 'e', ж: 'z', з: 'z', и: 'i', ј: 'j', к: 'k', л: 'l', љ: 'lj',
@@ -27,20 +29,22 @@ const foldDigraphs = (text) =>
 export const foldText = (text) => foldDigraphs(transliterate(text));
 
 /**
- * Indexes `items` once and returns a filter that keeps those whose text contains every word of a query.
+ * Returns a filter that keeps the `items` whose text contains every word of a query. The first query indexes them.
  *
  * @type {<T>(items: T[], getText: (item: T) => string) => (query: string) => T[]}
  */
 export const createSearch = (items, getText) => {
     // The unfolded form keeps an item listed while a query ends in the middle of a digraph.
-    const keys = items.map((item) => {
-        const text = transliterate(getText(item));
-        return `${foldDigraphs(text)} ${text}`;
-    });
+    const getKeys = once(() =>
+        items.map((item) => {
+            const text = transliterate(getText(item));
+            return `${foldDigraphs(text)} ${text}`;
+        }),
+    );
     return (query) => {
         const words = foldText(query).split(' ').filter(Boolean);
         return words.length === 0
             ? items
-            : items.filter((_, index) => words.every((word) => keys[index].includes(word)));
+            : items.filter((_, index) => words.every((word) => getKeys()[index].includes(word)));
     };
 };

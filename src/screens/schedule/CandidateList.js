@@ -66,7 +66,11 @@ const CandidateList = ({ shift, weekShifts, people, header, getItemProps }) => {
             <ListItem
                 leading={<InitialsAvatar name={getFullName(employee)} photoUrl={employee.photoUrl} />}
                 title={getFullName(employee)}
-                subtitle={joinDetails(employee.roles.join(', '), unitName, describeHours(weekMinutes, employee))}
+                subtitle={joinDetails(
+                    employee.roles.join(', '),
+                    unitName,
+                    checkedIds.has(employee.id) && describeHours(weekMinutes, employee),
+                )}
                 hasChevron={false}
                 {...getItemProps(candidate)}
             >
