@@ -39,7 +39,7 @@ const CorrectionSheet = ({ employee, form, sendCorrection, buttonProps, onClose,
 export const CloseEntrySheet = ({ row, records, ...sheetProps }) => {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
-    const form = useEntryForm(createClosingFormSchema(row, records.entries), {
+    const form = useEntryForm(createClosingFormSchema(row, records.entries), records.entries, {
         ...getClockOutValues(row.date, getExpectedClockOut(row.entry, records.shifts), row.timeZone),
         reason: '',
     });

@@ -44,7 +44,7 @@ const ManualEntryForm = ({ employee, initialDate }) => {
         handleSubmit,
         resetField,
         formState: { isDirty, dirtyFields, touchedFields },
-    } = useEntryForm(createEntryFormSchema(records.entries, getTimeZone), {
+    } = useEntryForm(createEntryFormSchema(records.entries, getTimeZone), records.entries, {
         date,
         locationId,
         clockIn,
