@@ -11,8 +11,8 @@ const NODE_PROJECT = {
 };
 
 module.exports = {
-    // A contended transaction on the emulator can take several seconds.
-    testTimeout: 90_000,
+    // The emulator runs triggers one at a time, so a test can wait behind every other test's events.
+    testTimeout: 360_000,
     projects: [
         { ...NODE_PROJECT, displayName: 'domain', roots: ['test/domain'] },
         {

@@ -6,8 +6,8 @@ export default defineConfig({
     fullyParallel: true,
     forbidOnly: true,
     workers: 2,
-    timeout: 120_000,
-    expect: { timeout: 30_000 },
+    timeout: 300_000,
+    expect: { timeout: 90_000 },
     reporter: 'list',
-    use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+    use: { launchOptions: getLaunchOptions(), actionTimeout: 90_000, screenshot: 'only-on-failure' },
 });

@@ -27,13 +27,13 @@ export const getSerialKey = (serial) =>
         .toUpperCase()
         .replace(/[\u0400-\u04ff]/g, (letter) => LATIN_HOMOGLYPHS[CYRILLIC_HOMOGLYPHS.indexOf(letter)] ?? letter);
 
-export const serialSchema = z
+const serialSchema = z
     .string()
     .trim()
     .max(MAX_SERIAL_LENGTH)
     .refine((serial) => inRange(getSerialKey(serial).length, 1, MAX_SERIAL_LENGTH + 1));
 
-export const conditionSchema = commentSchema.min(1);
+const conditionSchema = commentSchema.min(1);
 
 export const photoIdSchema = z.guid().toLowerCase();
 

@@ -110,7 +110,7 @@ export const projectBalances = (balances, charge) =>
 export const isOverBalance = ({ remainingAfter }) => remainingAfter < 0;
 
 /** @type {(first: DateRange, second: DateRange) => boolean} */
-export const isRangeOverlapping = (first, second) => first.start <= second.end && second.start <= first.end;
+const isRangeOverlapping = (first, second) => first.start <= second.end && second.start <= first.end;
 
 /** @type {(range: DateRange, requests: object[]) => object | undefined} `requests` are those of one person. */
 export const findApprovedOverlap = (range, requests) =>

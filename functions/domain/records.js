@@ -3,7 +3,7 @@ import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 import { dateSchema, idSchema, withDefault } from './schemas.js';
 
-export const DEFAULT_WEEKLY_HOURS = 40;
+const DEFAULT_WEEKLY_HOURS = 40;
 
 /** The base of every record that carries its unit and that unit's ancestors, nearest first. */
 export const scopedRecordSchema = z.object({ id: z.string(), unitPath: withDefault(z.array(z.string()), []) });

@@ -64,7 +64,7 @@ export const forEachPage = async (query, visitPage) => {
  *
  * @type {(db: FirebaseFirestore.Firestore, sourceCollection: string, sourceIds: string[]) => Promise<void>}
  */
-export const synchronizeDependents = async (db, sourceCollection, sourceIds, visitedPaths = new Set()) => {
+const synchronizeDependents = async (db, sourceCollection, sourceIds, visitedPaths = new Set()) => {
     // Units can reference each other in a cycle.
     const unvisitedIds = sourceIds.filter((id) => !visitedPaths.has(`${sourceCollection}/${id}`));
     unvisitedIds.forEach((id) => visitedPaths.add(`${sourceCollection}/${id}`));

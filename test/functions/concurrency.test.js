@@ -1,14 +1,7 @@
 import { runConcurrentManagers } from '../support/concurrency/runManagers.js';
 
-// The emulator resolves each lock conflict by a timeout of seconds.
-const TIMEOUT_MS = 180_000;
-
-test(
-    'ten managers lose and repeat nothing through dropped replies, duplicates and a restart',
-    async () => {
-        const counts = await runConcurrentManagers({ stepCount: 30, seed: 1 });
-        expect(counts.acknowledged).toBeGreaterThan(10);
-        expect(Object.keys(counts)).toEqual(expect.arrayContaining(['droppedReply', 'duplicate', 'unreachable']));
-    },
-    TIMEOUT_MS,
-);
+test('ten managers lose and repeat nothing through dropped replies, duplicates and a restart', async () => {
+    const counts = await runConcurrentManagers({ stepCount: 30, seed: 1 });
+    expect(counts.acknowledged).toBeGreaterThan(10);
+    expect(Object.keys(counts)).toEqual(expect.arrayContaining(['droppedReply', 'duplicate', 'unreachable']));
+});

@@ -107,4 +107,4 @@ test("each year's used days equal the opening value plus what the approved reque
         { numRuns: 8, endOnFailure: true },
     );
     expect(chargedDayCount).toBeGreaterThan(0);
-}, 300_000);
+});

@@ -47,5 +47,5 @@ export const listRecords = async (collection, filters = {}) => {
 export const waitUntil = (condition) =>
     waitFor(async () => Boolean(await condition()), {
         interval: 100,
-        timeout: { milliseconds: 80_000, message: `condition stayed false: ${condition}` },
+        timeout: { milliseconds: 300_000, message: `condition stayed false: ${condition}` },
     });

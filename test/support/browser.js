@@ -6,7 +6,7 @@ import { getChromiumPath } from '../../dev/stack/prerequisites.js';
 import { waitUntil } from './backend.js';
 
 export const APP_ORIGIN = getOrigin(ports.app);
-export const TEST_PIN = '2580';
+const TEST_PIN = '2580';
 export const VIEWPORTS = {
     narrow: { width: 320, height: 640 },
     phone: { width: 390, height: 844 },

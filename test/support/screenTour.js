@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { escapeRegExp } from 'es-toolkit/string';
 
 const LOADING_TIMEOUT_MS = 120_000;
+const CONTROL_TIMEOUT_MS = 3000;
 const RECORD_ROW = /\d.*·|·.*\d/;
 
 const defineStop = (name, taps, children = []) => ({ name, taps: [taps].flat(), children });
@@ -117,6 +118,9 @@ export const runTour = async (page, { locale = 'en', onStop }) => {
         let openingMs;
         for (const tap of taps) {
             const control = findControls(tap, { disabled: false }).first();
+            if (!tap.isOptional) {
+                await control.waitFor({ timeout: CONTROL_TIMEOUT_MS }).catch(() => {});
+            }
             if (await control.isVisible()) {
                 await page.evaluate(observeNextOpening, LOADING_TIMEOUT_MS);
                 await control.click();

@@ -55,7 +55,7 @@ export const isSameShift = (first, second, fields = SHIFT_FIELDS) =>
  *
  * @type {(shift: Partial<Shift>, changes: Partial<Shift>) => Shift}
  */
-export const updateShift = (shift, changes) => {
+const updateShift = (shift, changes) => {
     const merged = { ...shift, ...changes };
     const employeeId = changes.isOpen && !changes.employeeId ? null : (merged.employeeId ?? null);
     const isSuggested = employeeId === shift.employeeId ? merged.aiSuggested : changes.aiSuggested;

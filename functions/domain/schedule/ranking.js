@@ -12,7 +12,7 @@ import { countWeekMinutes, findEmployeeConflicts, groupByEmployee } from './conf
 const FIT_ORDER = ['available', 'warning', 'blocked'];
 
 /** @type {(conflicts: {isBlocking: boolean}[]) => Candidate['fit']} */
-export const getFit = (conflicts) => {
+const getFit = (conflicts) => {
     if (conflicts.length === 0) {
         return 'available';
     }

@@ -54,7 +54,7 @@ const describeFieldChange = ({ field, before, after }, { t, locale }) =>
  *
  * @type {Record<string, (summary: object, context: TextContext, event: object) => Array<string | false>>}
  */
-export const EVENT_DESCRIBERS = {
+const EVENT_DESCRIBERS = {
     saveSchedule: (summary, context, event) => [
         summary.isPublished ? 'scheduleChanged' : 'draftSaved',
         describeSchedule(event, context),
