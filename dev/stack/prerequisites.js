@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import which from 'which';
-import { HOST } from '../settings.js';
+import { getOrigin, HOST } from '../settings.js';
 
 /** A failure whose message alone tells the user what to do. */
 export class StartupError extends Error {}
@@ -37,5 +37,9 @@ export const assertPortsAreFree = async (ports) => {
             );
         });
         await once(server.close(), 'close');
+        const { cause } = await fetch(getOrigin(port)).catch((error) => error);
+        if (cause?.message === 'bad port') {
+            throw new StartupError(`Browsers block port ${port} (${name}). Choose another SMENA_PORT_OFFSET.`);
+        }
     }
 };

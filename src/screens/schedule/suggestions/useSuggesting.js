@@ -65,6 +65,7 @@ export const useSuggesting = (editor) => {
     const applySuggestions = ({ shifts, people, applyChanges, focusShift }, { suggestions, unfilled }) => {
         const changes = buildSuggestionChanges(suggestions, shifts, people.checkContext);
         applyChanges(changes);
+        people.refreshCheck();
         if (changes.length > 0) {
             focusShift(minBy(changes, ({ after }) => after.start).shiftId);
         }
@@ -78,7 +79,6 @@ export const useSuggesting = (editor) => {
     return async () => {
         try {
             if (editor.shifts.length > 0 || (await offerLastPublishedWeek())) {
-                editor.people.refreshCheck();
                 const result = await withTimeout(requestSuggestions, SUGGESTION_TIMEOUT_MS);
                 if (getCurrentEditor()) {
                     applySuggestions(getCurrentEditor(), result);
