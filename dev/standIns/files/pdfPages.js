@@ -13,7 +13,8 @@ const loadPdfjs = once(
             script.addEventListener('error', reject);
             script.addEventListener('load', () => {
                 window.pdfjsLib.GlobalWorkerOptions.workerSrc = '/pdfjs/legacy/build/pdf.worker.min.mjs';
-                resolve(window.pdfjsLib);
+                const worker = new window.pdfjsLib.PDFWorker();
+                resolve({ getDocument: (options) => window.pdfjsLib.getDocument({ ...options, worker }) });
             });
             document.head.append(script);
         }),

@@ -122,7 +122,7 @@ const LoadedDetail = ({ request, onDirtyChange, onOpenNext }) => {
                 <ScreenFooter>
                     {isDecidable ? (
                         <DecisionButtons
-                            canApprove={Boolean(preview.data && !overlap)}
+                            canApprove={Boolean(preview.isLive && !overlap)}
                             onDecide={(decision) =>
                                 handleSubmit(({ comment }) =>
                                     submitLeaveDecision(t, { leaveRequestId, decision, comment }),

@@ -55,7 +55,7 @@ const CoverConfirmation = ({ kind, shift, candidate, canRecordLeave, subtitle, t
                 <ActionButton
                     requiresConnection
                     label={candidate ? t('requests.assign') : title}
-                    isDisabled={isSick ? !preview.data : false}
+                    isDisabled={isSick ? !preview.isLive : false}
                     onPress={saveChange}
                 />
             }

@@ -67,7 +67,7 @@ const LoadedDetail = ({ swap, onOpenNext }) => {
             {wasPending && !isPending ? <NextRequestFooter nextRequest={nextSwap} onOpenNext={onOpenNext} /> : null}
             {isPending ? (
                 <ScreenFooter>
-                    <DecisionButtons canApprove={Boolean(preview.data && !refusalText)} onDecide={submitDecision} />
+                    <DecisionButtons canApprove={Boolean(preview.isLive && !refusalText)} onDecide={submitDecision} />
                 </ScreenFooter>
             ) : null}
         </>
