@@ -4,7 +4,8 @@ import { getServices } from '../context/appServices';
 import { useSessionStore } from '../stores/session.store';
 
 /**
- * A query as data. With `id` it reads one document, whose result is null while it is missing.
+ * A query as data. With `id` it reads one document, whose result is null while it is missing; with
+ * `where` too, it finds that document by the filters.
  *
  * @typedef {object} QuerySpec
  * @property {string} collection
@@ -43,7 +44,7 @@ const buildQuery = (db, spec) =>
 export const openListener = (spec, onResult, onError) => {
     const { db } = getServices().firebase;
     const options = { includeMetadataChanges: true };
-    if (spec.id) {
+    if (spec.id && !spec.where) {
         const handleDocument = (snapshot) => onResult(parseSnapshot(spec, snapshot), !snapshot.metadata.fromCache);
         return onSnapshot(doc(db, spec.collection, spec.id), options, handleDocument, onError);
     }
@@ -59,7 +60,7 @@ export const openListener = (spec, onResult, onError) => {
                 records.splice(newIndex, 0, parseSnapshot(spec, changedDocument));
             }
         }
-        onResult(records, !snapshot.metadata.fromCache);
+        onResult(spec.id ? (records[0] ?? null) : records, !snapshot.metadata.fromCache);
     };
     return onSnapshot(buildQuery(db, spec), options, handleList, onError);
 };

@@ -12,8 +12,19 @@ const checkInputSchema = z.object({
     leaveRequests: z.array(z.looseObject({ start: z.string(), end: z.string() })),
 });
 
-/** @type {(scheduleId: string) => import('./listener.service').QuerySpec} */
-export const getScheduleQuery = (scheduleId) => ({ collection: 'schedules', id: scheduleId, schema: scheduleSchema });
+/**
+ * A week is often watched before it exists. A listener on a missing document drops its creation when that arrives
+ * behind a later commit, as the emulator can deliver it, so the week is found by a query.
+ *
+ * @type {(scheduleId: string) => import('./listener.service').QuerySpec}
+ */
+export const getScheduleQuery = (scheduleId) => ({
+    collection: 'schedules',
+    id: scheduleId,
+    isScoped: true,
+    where: Object.entries(parseScheduleId(scheduleId)),
+    schema: scheduleSchema,
+});
 
 /** @type {(scheduleId: string) => import('./listener.service').QuerySpec} */
 export const getScheduleShiftsQuery = (scheduleId) => ({
