@@ -22,7 +22,7 @@ export const getScheduleQuery = (scheduleId) => ({
     collection: 'schedules',
     id: scheduleId,
     isScoped: true,
-    where: Object.entries(parseScheduleId(scheduleId)),
+    where: Object.entries(parseScheduleId(scheduleId)).map(([field, value]) => [field, '==', value]),
     schema: scheduleSchema,
 });
 
