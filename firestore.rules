@@ -62,7 +62,7 @@ service cloud.firestore {
     match /auditEvents/{id} { allow read: if canRead(resource.data); }
 
     match /schedules/{id} {
-      // The id is `<locationId>_<weekStart>`. Deciding by the location lets a listener wait on a missing week.
+      // The id is `<locationId>_<weekStart>`. Deciding by the location lets a client read a missing week.
       allow get: if canRead(getRecord('locations', id[0:id.size() - 11]));
       allow list: if canRead(resource.data);
     }
