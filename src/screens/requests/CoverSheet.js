@@ -115,7 +115,10 @@ const CandidateSheet = ({ location, weekStart, shiftId, onClose }) => {
                     }
                     getItemProps={(candidate) => ({
                         ...(isNarrow && { leading: null }),
-                        subtitle: describeCandidate(candidate.employee.id, candidate.weekMinutes),
+                        subtitle: describeCandidate(
+                            candidate.employee.id,
+                            candidate.isChecked ? candidate.weekMinutes : undefined,
+                        ),
                         actions:
                             candidate.fit === 'blocked' ? null : (
                                 <CandidateActions

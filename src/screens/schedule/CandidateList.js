@@ -61,6 +61,7 @@ const CandidateList = ({ shift, weekShifts, people, header, getItemProps }) => {
 
     const renderCandidate = (candidate) => {
         const { employee, weekMinutes, conflicts } = candidate;
+        const isChecked = checkedIds.has(employee.id);
         const unitName = !staff.includes(employee) && unitsById.get(employee.homeUnitId)?.name;
         return (
             <ListItem
@@ -69,10 +70,10 @@ const CandidateList = ({ shift, weekShifts, people, header, getItemProps }) => {
                 subtitle={joinDetails(
                     employee.roles.join(', '),
                     unitName,
-                    checkedIds.has(employee.id) && describeHours(weekMinutes, employee),
+                    isChecked && describeHours(weekMinutes, employee),
                 )}
                 hasChevron={false}
-                {...getItemProps(candidate)}
+                {...getItemProps({ ...candidate, isChecked })}
             >
                 <ConflictLabels conflicts={conflicts} />
             </ListItem>
