@@ -1,7 +1,7 @@
 import { inRange } from 'es-toolkit/math';
 import { z } from 'zod';
 import { scopedRecordSchema } from './records.js';
-import { commentSchema, idSchema, withDefault } from './schemas.js';
+import { commentSchema, idSchema, lineSchema, withDefault } from './schemas.js';
 
 export const ITEM_STATUSES = ['available', 'issued', 'retired'];
 export const MAX_HANDOVER_PHOTO_COUNT = 5;
@@ -45,7 +45,7 @@ export const photoIdsSchema = z
     );
 
 export const newItemSchema = z.object({
-    name: z.string().trim().min(1).max(MAX_ITEM_NAME_LENGTH),
+    name: lineSchema.max(MAX_ITEM_NAME_LENGTH),
     serial: serialSchema,
     unitId: idSchema,
 });

@@ -18,6 +18,17 @@ export const instantSchema = z.iso
     .transform(Date.parse)
     .refine((instant) => instant >= 0 && instant < Date.UTC(2200, 0), 'must be between the years 1970 and 2199');
 
+/** A name on one line. Pasted text can hold line breaks, no-break spaces and control characters. */
+export const lineSchema = z
+    .string()
+    .overwrite((text) =>
+        text
+            .normalize('NFC')
+            .replace(/[\s\p{Cc}]+/gu, ' ')
+            .trim(),
+    )
+    .min(1);
+
 export const commentSchema = z.string().trim().max(MAX_COMMENT_LENGTH);
 
 export const decisionSchema = z.enum(['approved', 'rejected']);

@@ -188,3 +188,12 @@ test('templates are imported together or not at all', async () => {
     await expectNoChange(() => executeCommand(importTemplates, { file }));
     expect(await project.readRecord('documentTemplates/safety-briefing')).toMatchObject(TEMPLATES['safety-briefing']);
 });
+
+test('a template name and locale that were pasted or typed in another case equal the clean ones', async () => {
+    const template = { name: ' Potvrda\u00a0o\r\nzaposlenju\0', locale: ' SR-me ', body: '{{fullName}}' };
+    await executeCommand(importTemplates, { file: writeFile(JSON.stringify({ pasted: template })) });
+    expect(await project.readRecord('documentTemplates/pasted')).toMatchObject({
+        name: 'Potvrda o zaposlenju',
+        locale: 'sr-ME',
+    });
+});

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CommandError } from '../CommandError.js';
 import { MAX_OPERATION_COUNT, MAX_ROLE_LENGTH, MAX_SHIFT_HOURS, MAX_WEEK_SHIFT_COUNT } from '../limits.js';
-import { idSchema, instantSchema } from '../schemas.js';
+import { idSchema, instantSchema, lineSchema } from '../schemas.js';
 import { HOUR_MS } from '../time.js';
 
 /** @typedef {{id: string, start: number, end: number, role: string, employeeId: ?string, isOpen: boolean, aiSuggested: boolean}} Shift */
@@ -9,11 +9,7 @@ import { HOUR_MS } from '../time.js';
 
 export const SHIFT_FIELDS = ['start', 'end', 'role', 'employeeId', 'isOpen', 'aiSuggested'];
 
-export const roleSchema = z
-    .string()
-    .overwrite((role) => role.normalize('NFC').replace(/\s+/g, ' ').trim())
-    .min(1)
-    .max(MAX_ROLE_LENGTH);
+export const roleSchema = lineSchema.max(MAX_ROLE_LENGTH);
 
 const shiftFieldsSchema = z.strictObject({
     start: instantSchema,
