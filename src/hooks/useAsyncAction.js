@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
 import { showErrorToast } from '../utils/feedback';
 
+// The sign-in screen reports an ended session. A toast could reach the next one, which may be another manager's.
+const reportError = (error) => error.reason !== 'session_expired' && showErrorToast(error);
+
 /** Wraps a handler so that it cannot run twice at once. A rejection that it does not catch is shown as a toast. */
 export const useAsyncAction = (action) => {
     const [isRunning, setIsRunning] = useState(false);
@@ -12,7 +15,7 @@ export const useAsyncAction = (action) => {
         }
         isRunningRef.current = true;
         setIsRunning(true);
-        await result.catch(showErrorToast);
+        await result.catch(reportError);
         isRunningRef.current = false;
         setIsRunning(false);
     };

@@ -10,6 +10,7 @@ import leave from './catalogs/leave.json';
 import map from './catalogs/map.json';
 import media from './catalogs/media.json';
 import notifications from './catalogs/notifications.json';
+import outbox from './catalogs/outbox.json';
 import requests from './catalogs/requests.json';
 import schedule from './catalogs/schedule.json';
 import suggestions from './catalogs/suggestions.json';
@@ -29,6 +30,7 @@ export const CATALOGS = {
     map,
     media,
     notifications,
+    outbox,
     requests,
     schedule,
     suggestions,

@@ -9,6 +9,7 @@ import LockScreen from '../screens/lock/LockScreen';
 import PinSetupScreen from '../screens/lock/PinSetupScreen';
 import SignInScreen from '../screens/signIn/SignInScreen';
 import { useLockStore } from '../stores/lock.store';
+import { useOutboxStore } from '../stores/outbox.store';
 import { useManagerId } from '../stores/session.store';
 import { FEATURES } from './features';
 import MainStack from './MainStack';
@@ -20,6 +21,8 @@ const SessionGate = () => {
     const isAppActive = useIsAppActive();
     const isLocked = useLockStore((state) => state.isLocked);
     const hasUnlocked = useLockStore((state) => state.hasUnlocked);
+    // A form looks for its draft once, when it mounts.
+    const isOutboxOpen = useOutboxStore((state) => state.isOpen);
     const UnlockScreen = useLockStore((state) => (state.pinRecord ? LockScreen : PinSetupScreen));
     if (!managerId) {
         return (
@@ -30,7 +33,7 @@ const SessionGate = () => {
     }
     return (
         <FeatureContext.Provider value={FEATURES}>
-            {hasUnlocked ? (
+            {hasUnlocked && isOutboxOpen ? (
                 <NavigationRoot>
                     <OverlayHost isHidden={isLocked}>
                         <MainStack />

@@ -6,6 +6,7 @@ import home from '../screens/home';
 import leave from '../screens/leave';
 import map from '../screens/map';
 import notifications from '../screens/notifications';
+import outbox from '../screens/outbox';
 import requests from '../screens/requests';
 import schedule from '../screens/schedule';
 import settings from '../screens/settings';
@@ -22,6 +23,7 @@ export const FEATURES = [
     leave,
     map,
     notifications,
+    outbox,
     requests,
     schedule,
     settings,

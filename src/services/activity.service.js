@@ -6,12 +6,12 @@ import { executeCommand } from './command.service';
 
 const pageSchema = z.object({ events: z.array(auditEventSchema), nextCursor: z.looseObject({}).nullable() });
 
-export const ACTIVITY_QUERY = {
-    collection: 'auditEvents',
-    isScoped: true,
-    orderBy: [['createdAt', 'desc']],
-    schema: auditEventSchema,
-};
+const AUDIT_EVENTS = { collection: 'auditEvents', isScoped: true, schema: auditEventSchema };
+
+export const ACTIVITY_QUERY = { ...AUDIT_EVENTS, orderBy: [['createdAt', 'desc']] };
+
+/** @type {(requestId: string) => import('./listener.service').QuerySpec} Empty unless the request was applied. */
+export const getRequestEventsQuery = (requestId) => ({ ...AUDIT_EVENTS, where: [['requestId', '==', requestId]] });
 
 /** @type {(filter: ActivityFilter) => import('../hooks/useCommandQuery').CommandSpec} The first page. */
 export const getFilteredActivityQuery = (filter) => ({

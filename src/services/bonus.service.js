@@ -1,6 +1,6 @@
 import { bonusSchema } from '@smena/functions/domain/bonuses';
-import { executeCommand } from './command.service';
 import { executeDecision } from './decision.service';
+import { submitCommand } from './request.service';
 
 /** @typedef {import('./listener.service').QuerySpec} QuerySpec */
 
@@ -23,7 +23,7 @@ export const getDecidedBonusesQuery = (status) => ({
 export const getBonusHistoryQuery = (employeeId) => ({ ...BONUS_HISTORY, where: [['employeeId', '==', employeeId]] });
 
 /** @type {(bonus: {employeeId: string, amount: string, currency: string, reason: string}) => Promise<{bonusId: string}>} */
-export const createBonus = (bonus) => executeCommand('createBonus', bonus);
+export const createBonus = (bonus) => submitCommand('createBonus', bonus, { createsRecord: true });
 
 /** @type {(bonusIds: string[], decision: string) => Promise<object>} */
 export const decideBonuses = (bonusIds, decision) => executeDecision('decideBonuses', { bonusIds, decision }, bonusIds);

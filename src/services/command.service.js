@@ -9,11 +9,18 @@ import { endSession, useSessionStore } from '../stores/session.store';
 const DEFAULT_TIMEOUT_MS = 60_000;
 const COMMAND_ATTEMPT_COUNT = 3;
 
-/** The last request of each command whose outcome is unknown. Submitting it again reuses its `requestId`. */
-const unresolvedRequests = new Map();
-
 /** @type {(error: Error) => boolean} True when the server gave no verdict, so the call may or may not have run. */
 export const isTransientError = (error) => error.reason === 'offline' || error.reason === 'unreachable';
+
+/** @type {(error: Error) => boolean} True when the server has not ruled on the request, which can be repeated. */
+export const isRetryableError = (error) => isTransientError(error) || error.reason === 'session_expired';
+
+/** @type {(session: ?import('../stores/session.store').Session) => void} */
+export const assertCurrentSession = (session) => {
+    if (!session || session !== useSessionStore.getState().session) {
+        throw new CommandError('session_expired', 'the session that started the command has ended');
+    }
+};
 
 /**
  * Calls a Cloud Function once. It rejects with a `CommandError`: the server's refusal, `offline` or `unreachable`.
@@ -41,29 +48,29 @@ export const callFunction = async (functionName, data, timeoutMs = DEFAULT_TIMEO
 };
 
 /**
- * Runs a command exactly once, retrying with the same `requestId` while the server is unreachable.
+ * Runs a command, retrying with the same `requestId` while the server is unreachable. It rejects with `offline` only
+ * if nothing was sent. Neither a retry nor a reply crosses into another session. A manager's changes go through
+ * `submitCommand` in request.service.js.
  *
- * @type {(name: string, payload: object) => Promise<object>}
+ * @type {(name: string, payload: object, requestId?: string) => Promise<object>}
  */
-export const executeCommand = async (name, payload) => {
+export const executeCommand = (name, payload, requestId = createUuid()) => {
+    const { session } = useSessionStore.getState();
     // The round trip through JSON removes undefined fields, which the SDK would send as null.
-    const payloadText = JSON.stringify(payload);
-    const previousRequest = unresolvedRequests.get(name);
-    const requestId = previousRequest?.payloadText === payloadText ? previousRequest.requestId : createUuid();
-    unresolvedRequests.delete(name);
-    try {
-        return await backOff(
-            () => callFunction('executeCommand', { name, requestId, payload: JSON.parse(payloadText) }),
-            {
-                numOfAttempts: COMMAND_ATTEMPT_COUNT,
-                startingDelay: 400,
-                retry: (error) => error.reason === 'unreachable',
-            },
-        );
-    } catch (error) {
-        if (isTransientError(error)) {
-            unresolvedRequests.set(name, { payloadText, requestId });
+    const request = { name, requestId, payload: JSON.parse(JSON.stringify(payload)) };
+    let firstError;
+    const sendAttempt = async () => {
+        assertCurrentSession(session);
+        try {
+            return await callFunction('executeCommand', request).finally(() => assertCurrentSession(session));
+        } catch (error) {
+            firstError ??= error;
+            throw error.reason === 'offline' ? firstError : error;
         }
-        throw error;
-    }
+    };
+    return backOff(sendAttempt, {
+        numOfAttempts: COMMAND_ATTEMPT_COUNT,
+        startingDelay: 400,
+        retry: (error) => error.reason === 'unreachable',
+    });
 };

@@ -1,15 +1,16 @@
-import { useSessionStore } from '../stores/session.store';
-import { executeCommand } from './command.service';
+import { getManagerId } from '../stores/session.store';
 import { markTargetNotificationsRead } from './notification.service';
+import { submitCommand } from './request.service';
 
 /**
  * Runs a command that settles requests, and then marks the manager's notifications about `targetIds` as read.
+ * `options` go to `submitCommand`.
  *
- * @type {(name: string, payload: object, targetIds: string[]) => Promise<object>}
+ * @type {(name: string, payload: object, targetIds: string[], options?: object) => Promise<object>}
  */
-export const executeDecision = async (name, payload, targetIds) => {
-    const managerId = useSessionStore.getState().session?.managerId;
-    const result = await executeCommand(name, payload);
+export const executeDecision = async (name, payload, targetIds, options) => {
+    const managerId = getManagerId();
+    const result = await submitCommand(name, payload, options);
     markTargetNotificationsRead(managerId, targetIds).catch((error) =>
         console.warn('notifications were not marked as read', error.code),
     );

@@ -3,6 +3,7 @@ import { templateSchema } from '@smena/functions/domain/documents/templates';
 import { sumBy } from 'es-toolkit/math';
 import { getServices } from '../context/appServices';
 import { executeCommand } from './command.service';
+import { submitCommand } from './request.service';
 
 /** @typedef {import('./listener.service').QuerySpec} QuerySpec */
 
@@ -46,11 +47,11 @@ export const getContractsQuery = (employeeId) => ({
 });
 
 /** @type {(payload: {templateId: string, employeeId: string, fieldValues: object, date: string}) => Promise<{documentId: string}>} */
-export const generateDocument = (payload) => executeCommand('generateDocument', payload);
+export const generateDocument = (payload) => submitCommand('generateDocument', payload, { createsRecord: true });
 
 /** @type {(documentId: string, status: string) => Promise<object>} */
 export const updateDocumentStatus = (documentId, status) =>
-    executeCommand('updateDocumentStatus', { documentId, status });
+    submitCommand('updateDocumentStatus', { documentId, status });
 
 /** @type {(qrCode: string) => Promise<{documentId: string}>} */
 export const matchDocument = (qrCode) => executeCommand('matchDocument', { qrCode });
@@ -69,4 +70,4 @@ export const uploadOriginalFiles = async (documentId, files, onProgress) => {
 
 /** @type {(documentId: string, urls: string[], allowReplace: boolean) => Promise<object>} */
 export const attachSignedOriginal = (documentId, urls, allowReplace) =>
-    executeCommand('attachSignedOriginal', { documentId, urls, allowReplace });
+    submitCommand('attachSignedOriginal', { documentId, urls, allowReplace });

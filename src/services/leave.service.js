@@ -1,6 +1,6 @@
 import { leaveBalanceSchema, leaveRequestSchema } from '@smena/functions/domain/leave';
-import { executeCommand } from './command.service';
 import { executeDecision } from './decision.service';
+import { submitCommand } from './request.service';
 
 /** @typedef {import('./listener.service').QuerySpec} QuerySpec */
 
@@ -50,7 +50,7 @@ export const getLeavePreviewQuery = ({ employeeId, start, end }) => ({
 });
 
 /** @type {(request: object) => Promise<{leaveRequestId: string}>} */
-export const createLeaveRequest = (request) => executeCommand('createLeaveRequest', request);
+export const createLeaveRequest = (request) => submitCommand('createLeaveRequest', request, { createsRecord: true });
 
 /** @type {(payload: {leaveRequestId: string, decision: string, comment?: string, allowOverBalance?: boolean}) => Promise<object>} */
 export const decideLeaveRequest = (payload) => executeDecision('decideLeaveRequest', payload, [payload.leaveRequestId]);

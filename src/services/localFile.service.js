@@ -9,6 +9,7 @@ import { z } from 'zod';
  * @typedef {{byteCount?: ?number, saveAs: (name: string) => Promise<void>}} FileSource A photo, picked file or download.
  *
  * @typedef {object} FileSystem
+ * @property {(directory: string) => Promise<string[]>} list The names of its files; empty for a missing directory.
  * @property {(name: string) => Promise<number>} getSize
  * @property {(name: string) => Promise<string>} getSha256 In hexadecimal.
  * @property {(name: string) => Promise<string>} getUri For an Image or the PDF view.

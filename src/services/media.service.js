@@ -5,9 +5,11 @@ import { createLocalFile, TEMPORARY_DIRECTORY } from './localFile.service';
 
 const downloadsByUrl = new Map();
 
-/** @type {(source: import('./localFile.service').FileSource, directory?: string) => Promise<LocalFile>} */
-export const importFile = (source, directory = TEMPORARY_DIRECTORY) =>
-    createLocalFile(getServices().fileSystem, source, directory);
+/** @type {(source: import('./localFile.service').FileSource, directory: string) => Promise<LocalFile>} */
+export const importFile = (source, directory) => createLocalFile(getServices().fileSystem, source, directory);
+
+/** @type {(directory: string) => Promise<string[]>} */
+export const listFileNames = (directory) => getServices().fileSystem.list(directory);
 
 /** @type {(file: {name: string}) => Promise<void>} */
 export const deleteFile = ({ name }) =>

@@ -4,6 +4,7 @@ import { parseScheduleId } from '@smena/functions/domain/schedule/week';
 import { z } from 'zod';
 import { readCacheEntry, writeCacheEntry } from './cache.service';
 import { callFunction, executeCommand } from './command.service';
+import { submitCommand } from './request.service';
 
 const checkInputSchema = z.object({
     minRestMinutes: z.number(),
@@ -44,7 +45,7 @@ export const sendScheduleChanges = (scheduleId, { requestId, version, changes })
 
 /** @type {(scheduleId: string, version: number) => Promise<{version: number}>} */
 export const publishSchedule = (scheduleId, version) =>
-    executeCommand('publishSchedule', { ...parseScheduleId(scheduleId), version });
+    submitCommand('publishSchedule', { ...parseScheduleId(scheduleId), version });
 
 /** @type {(scheduleId: string, employeeIds: string[]) => Promise<object>} The outside data of the local conflict check. */
 export const fetchCheckInput = async (scheduleId, employeeIds) =>

@@ -1,4 +1,5 @@
 import { shiftSchema } from '@smena/functions/domain/records';
+import { parseScheduleId } from '@smena/functions/domain/schedule/week';
 import { shiftApplicationSchema, swapRequestSchema } from '@smena/functions/domain/shiftRequests';
 import { compact } from 'es-toolkit/array';
 import { executeDecision } from './decision.service';
@@ -34,9 +35,9 @@ export const getFrequentHoldersQuery = (shiftId) => ({ name: 'listFrequentHolder
 /** @type {(swapRequestId: string) => CommandSpec} */
 export const getSwapPreviewQuery = (swapRequestId) => ({ name: 'previewSwap', payload: { swapRequestId } });
 
-/** @type {(application: {id: string, shiftId: string}) => Promise<object>} */
-export const assignOpenShift = ({ id, shiftId }) =>
-    executeDecision('assignOpenShift', { applicationId: id }, [shiftId]);
+/** @type {(application: {id: string, shiftId: string, employeeId: string}) => Promise<object>} */
+export const assignOpenShift = ({ id, shiftId, employeeId }) =>
+    executeDecision('assignOpenShift', { applicationId: id }, [shiftId], { params: { shiftId, employeeId } });
 
 /** @type {(shiftId: string) => Promise<object>} */
 export const closeApplications = (shiftId) => executeDecision('closeApplications', { shiftId }, [shiftId]);
@@ -51,4 +52,5 @@ export const coverShift = (shift, change) =>
         'coverShift',
         { shiftId: shift.id, holderId: shift.employeeId, ...change },
         compact([shift.id, shift.employeeId]),
+        { params: parseScheduleId(shift.scheduleId) },
     );

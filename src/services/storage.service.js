@@ -48,6 +48,12 @@ export const readStoredEntries = async (key, createSchema) => {
     return { value, isCorrupt: hasCorruptEntry || (text !== null && value === undefined) };
 };
 
+/** @type {(keyPrefix: string) => Promise<string[]>} The unparsed text of every value whose key starts with `keyPrefix`. */
+export const readStoredTexts = async (keyPrefix) => {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`smena/${keyPrefix}`));
+    return Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
+};
+
 /** @type {(error: Error) => never} Reports a failed write to the device as `storage_failed`. */
 export const throwStorageError = (error) => {
     throw new CommandError('storage_failed', error.message);

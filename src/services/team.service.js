@@ -1,8 +1,8 @@
 import { MAX_SHIFT_HOURS } from '@smena/functions/domain/limits';
 import { shiftSchema } from '@smena/functions/domain/records';
 import { HOUR_MS } from '@smena/functions/domain/time';
-import { executeCommand } from './command.service';
 import { executeDecision } from './decision.service';
+import { submitCommand } from './request.service';
 
 /** @type {(employeeId: string, date: string) => import('./listener.service').QuerySpec} Shifts, drafts included, that can end on or after the UTC `date`. */
 export const getRemainingShiftsQuery = (employeeId, date) => ({
@@ -16,7 +16,7 @@ export const getRemainingShiftsQuery = (employeeId, date) => ({
 });
 
 /** @type {(employeeId: string, changes: object) => Promise<void>} */
-export const updateEmployee = (employeeId, changes) => executeCommand('updateEmployee', { employeeId, changes });
+export const updateEmployee = (employeeId, changes) => submitCommand('updateEmployee', { employeeId, changes });
 
 /** @type {(employeeId: string) => Promise<void>} */
 export const openFormerEmployeeShifts = (employeeId) =>

@@ -2,7 +2,7 @@ import { timesheetEntrySchema } from '@smena/functions/domain/attendance/records
 import { leaveRequestSchema } from '@smena/functions/domain/leave';
 import { shiftSchema } from '@smena/functions/domain/records';
 import { addDaysToDate, addMonthsToDate } from '@smena/functions/domain/time';
-import { executeCommand } from './command.service';
+import { submitCommand } from './request.service';
 
 /** Covers any time zone's offset, and an entry or shift that crosses the month's edge. */
 const MARGIN_DAY_COUNT = 2;
@@ -37,7 +37,7 @@ export const getEmployeeMonthQueries = (employeeId, monthStart) => {
 
 /** @type {(employeeId: string, entry: {locationId: string, clockIn: number, clockOut: number, reason: string, verifiedBy: string}) => Promise<object>} */
 export const createTimesheetEntry = (employeeId, { locationId, clockIn, clockOut, reason, verifiedBy }) =>
-    executeCommand('createTimesheetEntry', {
+    submitCommand('createTimesheetEntry', {
         employeeId,
         locationId,
         clockIn: toIsoString(clockIn),
@@ -48,8 +48,8 @@ export const createTimesheetEntry = (employeeId, { locationId, clockIn, clockOut
 
 /** @type {(timesheetEntryId: string, correction: {clockOut: number, reason: string, verifiedBy: string}) => Promise<void>} */
 export const closeTimesheetEntry = (timesheetEntryId, { clockOut, reason, verifiedBy }) =>
-    executeCommand('closeTimesheetEntry', { timesheetEntryId, clockOut: toIsoString(clockOut), reason, verifiedBy });
+    submitCommand('closeTimesheetEntry', { timesheetEntryId, clockOut: toIsoString(clockOut), reason, verifiedBy });
 
 /** @type {(timesheetEntryId: string, correction: {reason: string, verifiedBy: string}) => Promise<void>} */
 export const deleteTimesheetEntry = (timesheetEntryId, correction) =>
-    executeCommand('deleteTimesheetEntry', { timesheetEntryId, ...correction });
+    submitCommand('deleteTimesheetEntry', { timesheetEntryId, ...correction });

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@smena/functions/domain/time';
 import i18n from '../i18n';
+import { isRetryableError } from '../services/command.service';
 import { findHandover, uploadHandoverPhoto } from '../services/equipment.service';
 import { showToast } from '../utils/feedback';
 import { selectIsOffline, useConnectionStore } from './connection.store';
+import { loadOutbox, useOutboxStore } from './outbox.store';
 import {
     enqueueSubmission,
-    isRetryableError,
     isSubmissionInFlight,
-    loadPhotoQueue,
     removeSubmission,
     removeUpload,
     setUploadFailure,
@@ -20,9 +20,9 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 const SUBMISSION_TIMEOUT_MS = 10 * MINUTE_MS;
 
 const listUnresolvedSubmissions = () =>
-    usePhotoQueueStore.getState().submissions.filter((submission) => !isSubmissionInFlight(submission));
+    useOutboxStore.getState().submissions.filter((submission) => !isSubmissionInFlight(submission));
 
-const listPendingUploads = () => usePhotoQueueStore.getState().uploads.filter(({ failureReason }) => !failureReason);
+const listPendingUploads = () => useOutboxStore.getState().uploads.filter(({ failureReason }) => !failureReason);
 
 const reportFailure = (error) => !isRetryableError(error) && console.warn('photo queue step failed', error.message);
 
@@ -56,6 +56,7 @@ const processUpload = async (managerId, { handoverId, photo }) => {
  */
 export const startPhotoUploader = (managerId) => {
     let isStopped = false;
+    let isLoaded = false;
     let isRunning = false;
     let isPassRequested = false;
     let retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -80,13 +81,13 @@ export const startPhotoUploader = (managerId) => {
         clearTimeout(retryTimer);
         while (isPassRequested) {
             isPassRequested = false;
-            await loadPhotoQueue(managerId).catch(reportFailure);
+            isLoaded ||= await loadOutbox(managerId).then(() => true, reportFailure);
             await processEntries(listUnresolvedSubmissions(), resolveSubmission);
             await processEntries(listPendingUploads(), processUpload);
         }
         isRunning = false;
         const hasPendingWork = listUnresolvedSubmissions().length + listPendingUploads().length > 0;
-        if (canSend() && (hasPendingWork || !usePhotoQueueStore.getState().isLoaded)) {
+        if (canSend() && (hasPendingWork || !isLoaded)) {
             retryTimer = setTimeout(requestPass, retryDelayMs);
             retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
         } else {
@@ -108,6 +109,6 @@ export const startPhotoUploader = (managerId) => {
         isStopped = true;
         clearTimeout(retryTimer);
         stopWatchers.forEach((stopWatcher) => stopWatcher());
-        usePhotoQueueStore.setState(usePhotoQueueStore.getInitialState());
+        usePhotoQueueStore.setState({ transfer: null });
     };
 };

@@ -9,4 +9,7 @@ export const useSessionStore = create(() => ({ session: null, endReason: null })
 export const endSession = (endReason) =>
     useSessionStore.setState((state) => (state.session ? { session: null, endReason } : state));
 
+/** @type {() => string | undefined} */
+export const getManagerId = () => useSessionStore.getState().session?.managerId;
+
 export const useManagerId = () => useSessionStore((state) => state.session?.managerId);

@@ -7,12 +7,13 @@ import { clearCache, openCache } from '../services/cache.service';
 import { getManagerQuery, saveManagerPreferences } from '../services/organization.service';
 import { clearPinRecord, loadPinRecord } from '../services/pin.service';
 import { assertFreeStorage, readStoredEntries, removeStoredValue, writeStoredValue } from '../services/storage.service';
-import { closeSubscriptions, getSubscription } from '../services/subscription.service';
+import { closeSubscriptions, getSubscription, readLiveData } from '../services/subscription.service';
 import { useDataLossStore } from './dataLoss.store';
 import { resetLock, watchBackgroundTime } from './lock.store';
+import { openOutbox } from './outbox.store';
 import { clearOverlays } from './overlay.store';
 import { startScheduleSync } from './scheduleSync';
-import { endSession, useSessionStore } from './session.store';
+import { endSession, getManagerId, useSessionStore } from './session.store';
 import { useSettingsStore } from './settings.store';
 
 const SESSION_KEY = 'session';
@@ -62,10 +63,12 @@ const watchExpiry = (session) => {
 };
 
 const mirrorPreferences = ({ managerId }) => {
+    // After a write that is acknowledged before the first snapshot, the SDK reports the record as missing, which reads
+    // as a revocation.
     const savePreferences = ({ locale, theme }) =>
-        saveManagerPreferences(managerId, { locale, theme }).catch((error) =>
-            console.warn('preferences were not mirrored', error.code),
-        );
+        readLiveData(getManagerQuery(managerId))
+            .then(() => getManagerId() === managerId && saveManagerPreferences(managerId, { locale, theme }))
+            .catch((error) => console.warn('preferences were not mirrored', error.code));
     savePreferences(useSettingsStore.getState());
     return useSettingsStore.subscribe(savePreferences);
 };
@@ -80,6 +83,7 @@ const startSession = (session, pinRecord) => {
         watchBackgroundTime(),
         mirrorPreferences(session),
         startScheduleSync(session.managerId),
+        openOutbox(session.managerId),
         onAuthenticatedIdChanged((managerId) => managerId !== session.managerId && endSession('expired')),
         useSessionStore.subscribe(({ endReason }) => {
             stopWatchers.forEach((stopWatcher) => stopWatcher());

@@ -5,6 +5,7 @@ import { DAY_MS } from '@smena/functions/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { flushUpdates, launchApp, loadRootComponent } from '../support/app/launchApp';
+import STORED_OUTBOX from '../support/app/storedOutboxV1.json';
 import STORED_VALUES from '../support/app/storedValuesV1.json';
 
 // The server never answers, so everything on screen comes from the device.
@@ -24,8 +25,9 @@ const Root = loadRootComponent(() => require('../../index'), {
     FIREBASE_API_KEY: 'api-key',
     GOOGLE_IOS_CLIENT_ID: 'ios-client',
 });
+const { fileSystem } = require('../../src/adapters/files/fileSystem');
 const { keychain } = require('../../src/adapters/keychain');
-const { usePhotoQueueStore } = require('../../src/stores/photoQueue.store');
+const { useOutboxStore } = require('../../src/stores/outbox.store');
 const { useScheduleEditorStore } = require('../../src/stores/scheduleEditor.store');
 const { endSession } = require('../../src/stores/session.store');
 const { useSettingsStore } = require('../../src/stores/settings.store');
@@ -35,6 +37,7 @@ const EDITS_KEY = 'smena/scheduleEdits/marko';
 const QUEUE_KEY = 'smena/photoQueue/marko';
 const EDITS_ALERT = /unsent schedule changes on this device were damaged/;
 const QUEUE_ALERT = /list of photos waiting on this device was damaged/;
+const RESTORED_TEXT = 'Restored from where you left off.';
 const storedEdits = STORED_VALUES.storage[EDITS_KEY].value;
 const storedQueue = STORED_VALUES.storage[QUEUE_KEY].value;
 const STORES = {
@@ -80,7 +83,7 @@ test('the settings, session, PIN, cache, schedule edits and photo queue of forma
     expect(useSettingsStore.getState()).toEqual({ locale: 'sr', theme: 'dark' });
     expect(screen.getByText(/^Dorćol · /)).toBeVisible();
     expect(useScheduleEditorStore.getState().editsBySchedule).toMatchObject(storedEdits);
-    expect(usePhotoQueueStore.getState()).toMatchObject(storedQueue);
+    expect(useOutboxStore.getState()).toMatchObject(storedQueue);
     expect(screen.queryByText(/oštećen/)).toBeNull();
 });
 
@@ -111,9 +114,43 @@ describe('with a corrupt language, which falls back to the device’s', () => {
             [QUEUE_KEY]: JSON.stringify({ value: { ...storedQueue, uploads: [{}, ...storedQueue.uploads] } }),
         });
         expect(useScheduleEditorStore.getState().editsBySchedule).toMatchObject(storedEdits);
-        expect(usePhotoQueueStore.getState()).toMatchObject(storedQueue);
+        expect(useOutboxStore.getState()).toMatchObject(storedQueue);
         expect(screen.getByText(EDITS_ALERT)).toBeVisible();
         expect(screen.getByText(QUEUE_ALERT)).toBeVisible();
+    });
+
+    test('a handover that is stored under its kind resumes in its form', async () => {
+        await unlockDevice(corruptValues(''));
+        await pressButtons(/Unfinished equipment issue/);
+        expect(screen.getByText(RESTORED_TEXT)).toBeVisible();
+        expect(screen.getByLabelText('Serial number')).toHaveDisplayValue('LT-3007');
+        expect(screen.getByRole('button', { name: 'Photo 1' })).toBeVisible();
+    });
+
+    test('a form and a request of format version 1 open', async () => {
+        await unlockDevice({ ...corruptValues(''), [QUEUE_KEY]: JSON.stringify(STORED_OUTBOX) });
+        expect(screen.getByRole('button', { name: /Leave decision/ })).toHaveTextContent(/Not known yet/);
+        await pressButtons('Bonus request');
+        expect(screen.getByText(RESTORED_TEXT)).toBeVisible();
+        expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.250,5');
+        expect(JSON.parse(await AsyncStorage.getItem(QUEUE_KEY))).toEqual(STORED_OUTBOX);
+    });
+
+    test('the file of a corrupt entry is deleted, and those of other entries and managers are kept', async () => {
+        const listFiles = jest
+            .spyOn(fileSystem, 'list')
+            .mockResolvedValue([1, 2, 3, 4, 5].map((number) => `photos/photo-${number}.jpg`));
+        const removeFile = jest.spyOn(fileSystem, 'remove');
+        await AsyncStorage.setItem('smena/photoQueue/jelena', '{"value":{"uploads":[{"name":"photos/photo-5.jpg"');
+        const uploads = [{ photo: { name: 'photos/photo-4.jpg' } }, ...storedQueue.uploads];
+        await unlockDevice({
+            ...corruptValues(''),
+            [QUEUE_KEY]: JSON.stringify({ value: { ...storedQueue, uploads } }),
+        });
+        expect(removeFile.mock.calls.flat().filter((name) => name.startsWith('photos'))).toEqual([
+            'photos/photo-4.jpg',
+        ]);
+        [listFiles, removeFile].forEach((spy) => spy.mockRestore());
     });
 
     test.each(['smena/session', 'pin'])('a corrupt %s asks for a sign-in and keeps the unsent work', async (key) => {

@@ -9,6 +9,7 @@ import {
     setAppInBackground,
     setOffline,
     signIn,
+    signOut,
 } from '../support/browser.js';
 import { writeRecords } from '../support/company.js';
 import { expect, test } from './fixtures.js';
@@ -67,6 +68,25 @@ test('language and theme persist across a restart', async ({ company, openApp })
     await expect
         .poll(async () => (await db.doc(`managers/${company.managers.local.id}`).get()).data())
         .toMatchObject({ locale: 'bg', theme: 'dark' });
+});
+
+test('a session survives when the first snapshot of its manager arrives late', async ({ company, openApp }) => {
+    const manager = company.managers.local;
+    const managerReference = db.doc(`managers/${manager.id}`);
+    await managerReference.update({ theme: 'dark' });
+    const page = await openApp();
+    const heldRoutes = [];
+    let isHolding = true;
+    // The server's messages arrive in the responses to the GET requests of a channel.
+    await page.route('**/Listen/channel?*', (route) =>
+        isHolding && route.request().method() === 'GET' ? heldRoutes.push(route) : route.continue(),
+    );
+    await signIn(page, manager.loginEmail);
+    await pressButton(page, 'Settings');
+    isHolding = false;
+    await Promise.all(heldRoutes.map((route) => route.continue()));
+    await expect(page.getByText(manager.loginEmail)).toBeVisible();
+    await expect.poll(async () => (await managerReference.get()).get('theme')).toBe('system');
 });
 
 test('five wrong PINs sign out and clear the PIN, also across a restart', async ({ company, openApp }) => {
@@ -151,9 +171,7 @@ test('a change of units ends the session, and the next sign-in asks for the exis
 test('another manager on the same device finds nothing of the first', async ({ company, openApp }) => {
     const page = await openApp(company.managers.regional);
     await expect(getButton(page, /^Vračar/)).toBeVisible();
-    await pressButton(page, 'Settings');
-    await pressButton(page, 'Sign out');
-    await pressButton(page.getByRole('dialog'), 'Sign out');
+    await signOut(page);
     await signIn(page, company.managers.local.loginEmail);
     await expect(getButton(page, /^Dorćol/)).toBeVisible();
     expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain('Vračar');

@@ -1,5 +1,5 @@
 import { db, listRecords, waitUntil } from '../support/backend.js';
-import { getButton, openShortcut, pressButton, restartApp, setOffline, signIn } from '../support/browser.js';
+import { getButton, openShortcut, pressButton, restartApp, setOffline, signIn, signOut } from '../support/browser.js';
 import { connectMedia, createItem, createSerial, drawPhoto, getSha256 } from '../support/files.js';
 import {
     chooseFiles,
@@ -45,12 +45,6 @@ const expectNoDevicePhotos = (page) => expect.poll(async () => Object.keys(await
 const reconnect = async (page) => {
     await page.evaluate(() => document.fonts.ready);
     await setOffline(page, false);
-};
-
-const signOut = async (page) => {
-    await pressButton(page, 'Settings');
-    await pressButton(page, 'Sign out');
-    await pressButton(page.getByRole('dialog'), 'Sign out');
 };
 
 test('an item that was issued with two photos is blocked as soon as it is scanned again', async ({

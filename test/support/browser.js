@@ -61,6 +61,12 @@ export const signIn = async (page, email) => {
     await choosePin(page);
 };
 
+export const signOut = async (page) => {
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'Sign out');
+    await pressButton(page.getByRole('dialog'), 'Sign out');
+};
+
 /** Restarts the app and unlocks it. */
 export const restartApp = async (page) => {
     await page.reload();

@@ -18,8 +18,9 @@ export const createBlobFileSystem = (blobsByName = new Map()) => {
         }
         return blob;
     };
+    const list = async (name) => [...(await blobsByName.keys())].filter((other) => `${other}/`.startsWith(`${name}/`));
     const remove = async (name) => {
-        for (const key of [...(await blobsByName.keys())].filter((other) => `${other}/`.startsWith(`${name}/`))) {
+        for (const key of await list(name)) {
             await blobsByName.delete(key);
             URL.revokeObjectURL(urisByName.get(key));
             urisByName.delete(key);
@@ -28,6 +29,7 @@ export const createBlobFileSystem = (blobsByName = new Map()) => {
     return {
         readBlob,
         writeBlob,
+        list,
         remove,
         getSize: async (name) => (await readBlob(name)).size,
         getSha256: async (name) =>

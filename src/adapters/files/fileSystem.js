@@ -25,6 +25,10 @@ const remove = async (name) => {
 
 /** @type {import('../../services/localFile.service').FileSystem} */
 export const fileSystem = {
+    list: async (directory) =>
+        (await RNFS.exists(getPath(directory)))
+            ? (await RNFS.readdir(getPath(directory))).map((fileName) => `${directory}/${fileName}`)
+            : [],
     getSize: async (name) => Number((await RNFS.stat(getPath(name))).size),
     getSha256: (name) => RNFS.hash(getPath(name), 'sha256'),
     getUri: async (name) => `file://${encodeURI(getPath(name))}`,

@@ -13,12 +13,14 @@ import PickerField from '../../components/PickerField';
 import ScreenLayout from '../../components/ScreenLayout';
 import ScrollContent from '../../components/ScrollContent';
 import TextInputField from '../../components/TextInputField';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useDraftScreenForm } from '../../hooks/useDraftForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useEmployees, usePolicy } from '../../hooks/useOrganization';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { createBonus } from '../../services/bonus.service';
 import { showToast } from '../../utils/feedback';
+import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
+import { withRestart } from '../outbox/withRestart';
 
 const parseMoney = ({ amount: amountText, currency }) => {
     const { amount, problem = findAmountProblem({ amount, currency }) } = parseAmount(amountText);
@@ -33,26 +35,26 @@ const formSchema = bonusInputSchema.extend({ amount: z.string() }).superRefine((
 });
 
 /** Route parameter: optionally `employeeId`. The currency follows the employee's policy until one is chosen. */
-const BonusFormScreen = ({ navigation, route }) => {
+const BonusFormScreen = ({ route, onRestart }) => {
     const { t } = useTranslation();
     const { locale } = useFormatters();
-    const { control, handleSubmit, setValue, formState } = useValidatedForm(formSchema, {
-        employeeId: route.params?.employeeId ?? '',
-        amount: '',
-        currency: DEFAULT_POLICY.currency,
-        reason: '',
-    });
-    const values = useWatch({ control });
-    const releaseGuard = useDiscardGuard(
-        ['employeeId', 'amount', 'reason'].some((name) => formState.dirtyFields[name]),
+    const closeScreen = useCloseScreen();
+    const employeeId = route.params?.employeeId;
+    const form = useDraftScreenForm(
+        formSchema,
+        { employeeId: employeeId ?? '', amount: '', currency: DEFAULT_POLICY.currency, reason: '' },
+        { command: 'createBonus', params: { employeeId } },
     );
+    const { control, handleSubmit, resetField, draft } = form;
+    const values = useWatch({ control });
     const { policy, data: policies = [] } = usePolicy(useEmployees().byId.get(values.employeeId)?.unitPath);
-    const [hasChosenCurrency, setHasChosenCurrency] = useState(false);
+    // A restored amount keeps the currency in which it was typed.
+    const [hasChosenCurrency, setHasChosenCurrency] = useState(draft.isRestored && values.employeeId !== '');
     useEffect(() => {
         if (!hasChosenCurrency) {
-            setValue('currency', policy.currency);
+            resetField('currency', { defaultValue: policy.currency });
         }
-    }, [policy.currency, hasChosenCurrency, setValue]);
+    }, [policy.currency, hasChosenCurrency, resetField]);
 
     const currencies = uniq([
         ...compact([policy, ...policies, DEFAULT_POLICY].map(({ currency }) => currency)),
@@ -60,10 +62,9 @@ const BonusFormScreen = ({ navigation, route }) => {
     ]);
     const money = parseMoney(values);
     const submitForm = handleSubmit(async (input) => {
-        await createBonus({ ...input, amount: parseMoney(input).amount });
-        releaseGuard();
+        await draft.submit(() => createBonus({ ...input, amount: parseMoney(input).amount }));
         showToast(t('requests.submitted'));
-        navigation.goBack();
+        closeScreen();
     });
     return (
         <ScreenLayout
@@ -71,6 +72,7 @@ const BonusFormScreen = ({ navigation, route }) => {
             footer={<ActionButton requiresConnection label={t('requests.submit')} onPress={submitForm} />}
         >
             <ScrollContent>
+                <RestoredDraftAlert form={form} onRestart={onRestart} />
                 <EmployeePickerField control={control} name="employeeId" />
                 <TextInputField
                     control={control}
@@ -93,4 +95,4 @@ const BonusFormScreen = ({ navigation, route }) => {
     );
 };
 
-export default BonusFormScreen;
+export default withRestart(BonusFormScreen);

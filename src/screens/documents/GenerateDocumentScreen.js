@@ -9,33 +9,30 @@ import QueryBoundary from '../../components/QueryBoundary';
 import ScreenLayout from '../../components/ScreenLayout';
 import ScrollContent from '../../components/ScrollContent';
 import TextInputField from '../../components/TextInputField';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSubscription } from '../../hooks/useSubscription';
 import { generateDocument, TEMPLATES_QUERY } from '../../services/documents.service';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { showToast } from '../../utils/feedback';
+import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
+import { withRestart } from '../outbox/withRestart';
 import { useTemplateForm } from './useTemplateForm';
 
-const GenerateDocumentScreen = ({ navigation, route }) => {
+const GenerateDocumentScreen = ({ navigation, route, onRestart }) => {
     const { t } = useTranslation();
     const { locale } = useFormatters();
     const templates = useSubscription(TEMPLATES_QUERY);
-    const { control, handleSubmit, formState, fields } = useTemplateForm(templates.data, route.params?.employeeId);
-    const releaseGuard = useDiscardGuard(formState.isDirty);
+    const form = useTemplateForm(templates.data, route.params?.employeeId);
+    const { control, handleSubmit, fields, draft } = form;
     const templateOptions = (templates.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
     const hasTemplates = templateOptions.length > 0;
 
     const submitForm = handleSubmit(async ({ templateId, employeeId, values }) => {
         const fieldValues = Object.fromEntries(fields.map((field, index) => [field, values[index]]));
-        const { documentId } = await generateDocument({
-            templateId,
-            employeeId,
-            fieldValues,
-            date: getDeviceDate(Date.now()),
-        });
+        const { documentId } = await draft.submit(() =>
+            generateDocument({ templateId, employeeId, fieldValues, date: getDeviceDate(Date.now()) }),
+        );
         showToast(t('documents.generate.done'));
-        releaseGuard();
         if (navigation.isFocused()) {
             navigation.replace('Document', { documentId });
         }
@@ -57,6 +54,7 @@ const GenerateDocumentScreen = ({ navigation, route }) => {
             <QueryBoundary queries={[templates]}>
                 {hasTemplates ? (
                     <ScrollContent>
+                        <RestoredDraftAlert form={form} onRestart={onRestart} />
                         <PickerField
                             control={control}
                             name="templateId"
@@ -84,4 +82,4 @@ const GenerateDocumentScreen = ({ navigation, route }) => {
     );
 };
 
-export default GenerateDocumentScreen;
+export default withRestart(GenerateDocumentScreen);

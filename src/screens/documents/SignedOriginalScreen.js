@@ -1,8 +1,10 @@
 import { isAlreadySigned } from '@smena/functions/domain/documents/records';
+import { assertOriginalFiles } from '@smena/functions/domain/documents/signedOriginal';
 import { MAX_SIGNED_PAGE_COUNT } from '@smena/functions/domain/limits';
 import { PDF_TYPE } from '@smena/functions/domain/media';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import ActionButton from '../../components/ActionButton';
 import ListSection from '../../components/ListSection';
 import AttachmentField from '../../components/media/AttachmentField';
@@ -12,24 +14,32 @@ import ScreenLayout from '../../components/ScreenLayout';
 import ScrollContent from '../../components/ScrollContent';
 import UnavailableState from '../../components/UnavailableState';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDraftScreenForm } from '../../hooks/useDraftForm';
 import { useSubscription } from '../../hooks/useSubscription';
 import { attachSignedOriginal, getDocumentQuery, uploadOriginalFiles } from '../../services/documents.service';
 import { requestConfirmation } from '../../stores/overlay.store';
 import { showToast } from '../../utils/feedback';
+import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
+import { withRestart } from '../outbox/withRestart';
 import DocumentListItem from './DocumentListItem';
-import { useOriginalFiles } from './useOriginalFiles';
 
-const SignedOriginalScreen = ({ route }) => {
+/** The draft consists of its files. */
+const formSchema = z.object({});
+
+const SignedOriginalScreen = ({ route, onRestart }) => {
     const { t } = useTranslation();
     const { documentId } = route.params;
     const query = useSubscription(getDocumentQuery(documentId));
     const record = query.data;
-    const { files, addFile, removeFile } = useOriginalFiles();
-    const [wasSubmitted, setWasSubmitted] = useState(false);
+    const form = useDraftScreenForm(
+        formSchema,
+        {},
+        { command: 'attachSignedOriginal', params: { documentId, employeeId: record?.employeeId } },
+    );
+    const { draft, handleSubmit, formState } = form;
+    const { files } = draft;
     const [uploadedFraction, setUploadedFraction] = useState(null);
     const isUploading = uploadedFraction !== null;
-    const releaseGuard = useDiscardGuard(files.length > 0);
     const closeScreen = useCloseScreen();
     const isDiscardedRef = useRef(false);
     useEffect(() => {
@@ -46,7 +56,6 @@ const SignedOriginalScreen = ({ route }) => {
             confirmLabel: t('documents.original.confirm.action'),
         });
     const submitFiles = async () => {
-        setWasSubmitted(true);
         const isReplacement = isAlreadySigned(record);
         if (files.length === 0 || (isReplacement && !(await confirmReplacement()))) {
             return;
@@ -55,9 +64,8 @@ const SignedOriginalScreen = ({ route }) => {
             setUploadedFraction(0);
             const urls = await uploadOriginalFiles(documentId, files, setUploadedFraction);
             if (!isDiscardedRef.current) {
-                await attachSignedOriginal(documentId, urls, isReplacement);
+                await draft.submit(() => attachSignedOriginal(documentId, urls, isReplacement));
                 showToast(t('documents.original.done'));
-                releaseGuard();
                 closeScreen();
             }
         } catch (error) {
@@ -70,7 +78,11 @@ const SignedOriginalScreen = ({ route }) => {
     const footer = (
         <>
             {isUploading ? <TransferProgress label={t('media.uploading')} fraction={uploadedFraction} /> : null}
-            <ActionButton requiresConnection label={t('documents.original.upload')} onPress={submitFiles} />
+            <ActionButton
+                requiresConnection
+                label={t('documents.original.upload')}
+                onPress={handleSubmit(submitFiles)}
+            />
         </>
     );
     return (
@@ -78,19 +90,22 @@ const SignedOriginalScreen = ({ route }) => {
             <QueryBoundary queries={[query]}>
                 {record ? (
                     <ScrollContent>
+                        <RestoredDraftAlert form={form} onRestart={onRestart} />
                         <ListSection>
                             <DocumentListItem record={record} />
                         </ListSection>
                         <AttachmentField
                             label={t('documents.original.pages')}
                             hint={t('documents.original.hint')}
-                            error={wasSubmitted && files.length === 0 ? t('documents.original.required') : null}
+                            error={
+                                formState.isSubmitted && files.length === 0 ? t('documents.original.required') : null
+                            }
                             files={files}
                             maxCount={files[0]?.contentType === PDF_TYPE ? 1 : MAX_SIGNED_PAGE_COUNT}
                             getFileLabel={(number) => t('documents.original.page', { number })}
                             isDisabled={isUploading}
-                            onAdd={addFile}
-                            onRemove={removeFile}
+                            onAdd={(source) => draft.addFile(source, assertOriginalFiles)}
+                            onRemove={draft.removeFile}
                         />
                     </ScrollContent>
                 ) : (
@@ -101,4 +116,4 @@ const SignedOriginalScreen = ({ route }) => {
     );
 };
 
-export default SignedOriginalScreen;
+export default withRestart(SignedOriginalScreen);

@@ -4,6 +4,7 @@ import { findApprovedOverlap, findRangeProblem, leaveInputSchema } from '@smena/
 import { sortBy } from 'es-toolkit/array';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Dimensions } from 'react-native';
 import DecisionAlert from '../../components/DecisionAlert';
 import DecisionButtons from '../../components/DecisionButtons';
 import InlineAlert from '../../components/InlineAlert';
@@ -18,16 +19,22 @@ import SectionBoundary from '../../components/SectionBoundary';
 import TextInputField from '../../components/TextInputField';
 import { useCommandQuery } from '../../hooks/useCommandQuery';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useListedRecord } from '../../hooks/useListedRecord';
 import { useManager } from '../../hooks/useOrganization';
 import { useSubscription } from '../../hooks/useSubscription';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import {
     getLeavePreviewQuery,
     getLeaveRequestQuery,
     getOverlappingLeaveQuery,
     PENDING_LEAVE_QUERY,
 } from '../../services/leave.service';
+import { discardDraft, findDraft } from '../../stores/formDrafts';
+import { getManagerId } from '../../stores/session.store';
+import { TABLET_MIN_WIDTH } from '../../theme/tokens';
+import { showErrorToast } from '../../utils/feedback';
+import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
+import { withRestart } from '../outbox/withRestart';
 import NextRequestFooter from '../requests/NextRequestFooter';
 import AffectedShifts from './AffectedShifts';
 import CancelLeaveButton from './CancelLeaveButton';
@@ -36,9 +43,11 @@ import LeaveDatesItem from './LeaveDatesItem';
 import { submitLeaveDecision } from './overBalance';
 import OtherAbsences from './OtherAbsences';
 
+const DECISION_COMMAND = 'decideLeaveRequest';
+
 const commentFormSchema = leaveInputSchema.pick({ comment: true });
 
-const LoadedDetail = ({ request, onDirtyChange, onOpenNext }) => {
+const LoadedDetail = ({ request, onDirtyChange, onOpenNext, onRestart }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { id: leaveRequestId, employeeId, status } = request;
@@ -60,9 +69,14 @@ const LoadedDetail = ({ request, onDirtyChange, onOpenNext }) => {
     );
     const overlap = isPending && findApprovedOverlap(request, ownAbsences);
 
-    const { control, handleSubmit, formState } = useValidatedForm(commentFormSchema, { comment: '' });
-    const isDirty = formState.isDirty && isDecidable;
-    useDiscardGuard(isDirty);
+    const form = useDraftForm(
+        commentFormSchema,
+        { comment: '' },
+        { command: DECISION_COMMAND, params: { leaveRequestId, employeeId }, isEnabled: isPending },
+    );
+    const { control, handleSubmit, draft } = form;
+    const isDirty = draft.isDirty && isDecidable;
+    useDiscardGuard(isDirty, draft.discard);
     useEffect(() => {
         onDirtyChange?.(isDirty);
         return () => onDirtyChange?.(false);
@@ -71,6 +85,7 @@ const LoadedDetail = ({ request, onDirtyChange, onOpenNext }) => {
     return (
         <>
             <ScrollContent>
+                {isDecidable ? <RestoredDraftAlert form={form} onRestart={onRestart} /> : null}
                 <ListSection>
                     <RequestEmployeeItem
                         employeeId={employeeId}
@@ -125,7 +140,7 @@ const LoadedDetail = ({ request, onDirtyChange, onOpenNext }) => {
                             canApprove={Boolean(preview.isLive && !overlap)}
                             onDecide={(decision) =>
                                 handleSubmit(({ comment }) =>
-                                    submitLeaveDecision(t, { leaveRequestId, decision, comment }),
+                                    draft.submit(() => submitLeaveDecision(t, { leaveRequestId, decision, comment })),
                                 )()
                             }
                         />
@@ -138,11 +153,29 @@ const LoadedDetail = ({ request, onDirtyChange, onOpenNext }) => {
     );
 };
 
+const RestartableDetail = withRestart(LoadedDetail);
+
+// Beside a list, the detail unmounts once the manager has agreed to discard the comment. It also unmounts when the
+// window narrows or the session ends; after the latter, `findDraft` finds nothing.
+const discardDeselectedComment = (leaveRequestId) => {
+    const draft = findDraft(DECISION_COMMAND, { leaveRequestId });
+    if (draft && Dimensions.get('window').width >= TABLET_MIN_WIDTH) {
+        discardDraft(getManagerId(), draft.id).catch(showErrorToast);
+    }
+};
+
 /** One request, what approving it would do, and its actions. `onDirtyChange` reports an unsent comment. */
 const LeaveDetail = ({ leaveRequestId, listedRequest, ...detailProps }) => {
     const query = useListedRecord(getLeaveRequestQuery(leaveRequestId), listedRequest);
+    const isBesideList = Boolean(detailProps.onDirtyChange);
+    useEffect(
+        () => (isBesideList ? () => discardDeselectedComment(leaveRequestId) : undefined),
+        [isBesideList, leaveRequestId],
+    );
     return (
-        <QueryBoundary queries={[query]}>{() => <LoadedDetail request={query.data} {...detailProps} />}</QueryBoundary>
+        <QueryBoundary queries={[query]}>
+            {() => <RestartableDetail request={query.data} {...detailProps} />}
+        </QueryBoundary>
     );
 };
 

@@ -17,12 +17,13 @@ import ScreenLayout from '../../components/ScreenLayout';
 import ScrollContent from '../../components/ScrollContent';
 import SwitchItem from '../../components/SwitchItem';
 import TextInputField from '../../components/TextInputField';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDraftScreenForm } from '../../hooks/useDraftForm';
 import { useEmployees, usePolicy } from '../../hooks/useOrganization';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { createLeaveRequest } from '../../services/leave.service';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { describeError, showToast } from '../../utils/feedback';
+import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
+import { withRestart } from '../outbox/withRestart';
 import LeaveBalances from './LeaveBalances';
 import LeaveDatesItem from './LeaveDatesItem';
 import { validateLeaveRange } from './validateLeaveRange';
@@ -30,18 +31,16 @@ import { validateLeaveRange } from './validateLeaveRange';
 const formSchema = leaveInputSchema.extend({ days: z.number().nullable() }).superRefine(validateLeaveRange);
 
 /** Submits leave on behalf of an employee. Route parameter: optionally `employeeId`. */
-const LeaveFormScreen = ({ navigation, route }) => {
+const LeaveFormScreen = ({ navigation, route, onRestart }) => {
     const { t } = useTranslation();
     const today = getDeviceDate(Date.now());
-    const { control, handleSubmit, setValue, setError, trigger, formState } = useValidatedForm(formSchema, {
-        employeeId: route.params?.employeeId ?? '',
-        type: 'annual',
-        start: today,
-        end: today,
-        days: null,
-        comment: '',
-    });
-    const releaseGuard = useDiscardGuard(formState.isDirty);
+    const employeeId = route.params?.employeeId;
+    const form = useDraftScreenForm(
+        formSchema,
+        { employeeId: employeeId ?? '', type: 'annual', start: today, end: today, days: null, comment: '' },
+        { command: 'createLeaveRequest', params: { employeeId } },
+    );
+    const { control, handleSubmit, setValue, setError, trigger, draft } = form;
     const values = useWatch({ control });
     const employee = useEmployees().byId.get(values.employeeId);
     const { policy } = usePolicy(employee?.unitPath);
@@ -51,8 +50,7 @@ const LeaveFormScreen = ({ navigation, route }) => {
 
     const submitForm = handleSubmit(async (input) => {
         try {
-            const { leaveRequestId } = await createLeaveRequest(input);
-            releaseGuard();
+            const { leaveRequestId } = await draft.submit(() => createLeaveRequest(input));
             showToast(t('requests.submitted'));
             navigation.replace('LeaveRequest', { leaveRequestId });
         } catch (error) {
@@ -68,6 +66,7 @@ const LeaveFormScreen = ({ navigation, route }) => {
             footer={<ActionButton requiresConnection label={t('requests.submit')} onPress={submitForm} />}
         >
             <ScrollContent>
+                <RestoredDraftAlert form={form} onRestart={onRestart} />
                 <EmployeePickerField control={control} name="employeeId" />
                 <PickerField
                     control={control}
@@ -110,4 +109,4 @@ const LeaveFormScreen = ({ navigation, route }) => {
     );
 };
 
-export default LeaveFormScreen;
+export default withRestart(LeaveFormScreen);

@@ -9,6 +9,7 @@ import InlineAlert from '../../components/InlineAlert';
 import { getServices } from '../../context/appServices';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { useIsOffline } from '../../stores/connection.store';
+import { useOutboxStore } from '../../stores/outbox.store';
 import { useSessionStore } from '../../stores/session.store';
 import { signIn } from '../../stores/sessionLifecycle';
 import { describeError } from '../../utils/feedback';
@@ -18,6 +19,7 @@ const SignInScreen = () => {
     const { t, i18n } = useTranslation();
     const isOffline = useIsOffline();
     const endReason = useSessionStore((state) => state.endReason);
+    const interruptedWork = useOutboxStore((state) => state.interruptedWork);
     const [attempt, setAttempt] = useState(null);
     const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
@@ -43,7 +45,12 @@ const SignInScreen = () => {
             {isOffline ? <InlineAlert tone="warning" icon="wifi-off" message={t('access.signInOffline')} /> : null}
             {attempt?.error ? <InlineAlert message={describeError(attempt.error)} /> : null}
             {!attempt && endReason && endReason !== 'signedOut' ? (
-                <InlineAlert tone="warning" message={t(`access.endReasons.${endReason}`)} />
+                <>
+                    <InlineAlert tone="warning" message={t(`access.endReasons.${endReason}`)} />
+                    {interruptedWork ? (
+                        <InlineAlert tone="info" message={t(`outbox.interrupted.${interruptedWork}`)} />
+                    ) : null}
+                </>
             ) : null}
             <View className="gap-3">
                 {getServices().sso.providers.map((provider, index) => (

@@ -7,21 +7,44 @@ import InlineAlert from '../../components/InlineAlert';
 import ListItem from '../../components/ListItem';
 import ListSection from '../../components/ListSection';
 import TimeInputField from '../../components/TimeInputField';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { closeTimesheetEntry, deleteTimesheetEntry } from '../../services/timesheet.service';
+import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
+import { withRestart } from '../outbox/withRestart';
 import { NextDayField, ReasonField } from './EntryFields';
 import { createClosingFormSchema, deletionFormSchema, getClockOutValues } from './entryForm';
 import { useCorrection } from './useCorrection';
-import { useEntryForm } from './useEntryForm';
+import { useEntryRevalidation } from './useEntryRevalidation';
 
-const CorrectionSheet = ({ employee, form, sendCorrection, buttonProps, onClose, children, ...sheetProps }) => {
-    const { submitCorrection, errorMessage } = useCorrection(employee, sendCorrection, onClose);
+const useCorrectionForm = (command, schema, defaultValues, { row, employee, onClose }) =>
+    useDraftForm(schema, defaultValues, {
+        command,
+        params: { timesheetEntryId: row.id, employeeId: employee.id, date: row.date },
+        onApplied: onClose,
+    });
+
+const CorrectionSheet = ({
+    employee,
+    form,
+    sendCorrection,
+    buttonProps,
+    onClose,
+    onRestart,
+    children,
+    ...sheetProps
+}) => {
+    const closeSheet = () => form.draft.discard().then(onClose);
+    const { submitCorrection, errorMessage } = useCorrection(
+        employee,
+        (values) => form.draft.submit(() => sendCorrection(values)),
+        closeSheet,
+    );
     return (
         <BottomSheet
             {...sheetProps}
-            isDirty={form.formState.isDirty}
-            onClose={onClose}
+            isDirty={form.draft.isDirty}
+            onClose={closeSheet}
             footer={
                 <>
                     {errorMessage ? <InlineAlert message={errorMessage} /> : null}
@@ -29,6 +52,7 @@ const CorrectionSheet = ({ employee, form, sendCorrection, buttonProps, onClose,
                 </>
             }
         >
+            <RestoredDraftAlert form={form} onRestart={onRestart} />
             {children}
             <ReasonField control={form.control} />
         </BottomSheet>
@@ -36,13 +60,16 @@ const CorrectionSheet = ({ employee, form, sendCorrection, buttonProps, onClose,
 };
 
 /** Supplies the forgotten clock-out of a timesheet `row`. */
-export const CloseEntrySheet = ({ row, records, ...sheetProps }) => {
+export const CloseEntrySheet = withRestart(({ row, records, ...sheetProps }) => {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
-    const form = useEntryForm(createClosingFormSchema(row, records.entries), records.entries, {
-        ...getClockOutValues(row.date, getExpectedClockOut(row.entry, records.shifts), row.timeZone),
-        reason: '',
-    });
+    const form = useCorrectionForm(
+        'closeTimesheetEntry',
+        createClosingFormSchema(row, records.entries),
+        { ...getClockOutValues(row.date, getExpectedClockOut(row.entry, records.shifts), row.timeZone), reason: '' },
+        { row, ...sheetProps },
+    );
+    useEntryRevalidation(form, records.entries);
     return (
         <CorrectionSheet
             {...sheetProps}
@@ -64,18 +91,24 @@ export const CloseEntrySheet = ({ row, records, ...sheetProps }) => {
             <NextDayField control={form.control} />
         </CorrectionSheet>
     );
-};
+});
 
 /** Shows who made the manual entry of a timesheet `row`, and deletes it. */
-export const DeleteEntrySheet = ({ row, employee, onClose }) => {
+export const DeleteEntrySheet = withRestart(({ row, employee, onClose, onRestart }) => {
     const { t } = useTranslation();
     const { formatInterval } = useFormatters();
-    const form = useValidatedForm(deletionFormSchema, { reason: '' });
+    const form = useCorrectionForm(
+        'deleteTimesheetEntry',
+        deletionFormSchema,
+        { reason: '' },
+        { row, employee, onClose },
+    );
     const { reason, enteredByName } = row.entry;
     return (
         <CorrectionSheet
             employee={employee}
             onClose={onClose}
+            onRestart={onRestart}
             title={t('timesheets.deleteTitle')}
             subtitle={formatInterval(row, row.timeZone)}
             form={form}
@@ -87,4 +120,4 @@ export const DeleteEntrySheet = ({ row, employee, onClose }) => {
             </ListSection>
         </CorrectionSheet>
     );
-};
+});

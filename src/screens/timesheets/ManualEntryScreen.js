@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { getFullName } from '@smena/functions/domain/records';
 import { getMonthStart } from '@smena/functions/domain/time';
 import { useEffect, useState } from 'react';
@@ -16,22 +15,29 @@ import ScreenLayout from '../../components/ScreenLayout';
 import ScrollContent from '../../components/ScrollContent';
 import TimeInputField from '../../components/TimeInputField';
 import UnavailableState from '../../components/UnavailableState';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useDraftScreenForm } from '../../hooks/useDraftForm';
 import { useEmployeeMonth, useEmployeeTime } from '../../hooks/useEmployeeMonth';
 import { useEmployees, useLocations } from '../../hooks/useOrganization';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { createTimesheetEntry } from '../../services/timesheet.service';
+import { findDraft } from '../../stores/formDrafts';
+import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
+import { withRestart } from '../outbox/withRestart';
 import { NextDayField, ReasonField } from './EntryFields';
 import { createEntryFormSchema, getShiftValues } from './entryForm';
 import { useCorrection } from './useCorrection';
-import { useEntryForm } from './useEntryForm';
+import { useEntryRevalidation } from './useEntryRevalidation';
 
-const ManualEntryForm = ({ employee, initialDate }) => {
+const ENTRY_COMMAND = 'createTimesheetEntry';
+
+const ManualEntryForm = ({ employee, initialDate, onRestart }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const { records: locations } = useLocations();
     const { today, homeLocation, getTimeZone } = useEmployeeTime(employee);
-    const [date, setDate] = useState(initialDate ?? today);
+    const params = { employeeId: employee.id, date: initialDate };
+    const [date, setDate] = useState(() => findDraft(ENTRY_COMMAND, params)?.values.date ?? initialDate ?? today);
     const { records } = useEmployeeMonth(employee.id, getMonthStart(date));
     const {
         locationId = homeLocation?.id ?? '',
@@ -39,37 +45,28 @@ const ManualEntryForm = ({ employee, initialDate }) => {
         clockOut,
         endsNextDay,
     } = getShiftValues(records, date, getTimeZone);
-    const {
-        control,
-        handleSubmit,
-        resetField,
-        formState: { isDirty, dirtyFields, touchedFields },
-    } = useEntryForm(createEntryFormSchema(records.entries, getTimeZone), records.entries, {
-        date,
-        locationId,
-        clockIn,
-        clockOut,
-        endsNextDay,
-        reason: '',
-    });
+    const form = useDraftScreenForm(
+        createEntryFormSchema(records.entries, getTimeZone),
+        { date, locationId, clockIn, clockOut, endsNextDay, reason: '' },
+        { command: ENTRY_COMMAND, params },
+    );
+    const { control, handleSubmit, resetField, draft } = form;
+    const { dirtyFields, touchedFields } = form.formState;
+    useEntryRevalidation(form, records.entries);
 
-    // The day's shift fills a group of fields until the manager edits one of them.
+    // The day's shift fills a group of fields until the manager edits one of them. It never fills a restored form.
     const prefillFields = useStableCallback((values) => {
-        if (!Object.keys(values).some((name) => dirtyFields[name] || touchedFields[name])) {
+        if (!draft.isRestored && !Object.keys(values).some((name) => dirtyFields[name] || touchedFields[name])) {
             Object.entries(values).forEach(([name, defaultValue]) => resetField(name, { defaultValue }));
         }
     });
     useEffect(() => prefillFields({ clockIn, clockOut, endsNextDay }), [prefillFields, clockIn, clockOut, endsNextDay]);
     useEffect(() => prefillFields({ locationId }), [prefillFields, locationId]);
 
-    const releaseGuard = useDiscardGuard(isDirty);
     const { submitCorrection, errorMessage } = useCorrection(
         employee,
-        (values) => createTimesheetEntry(employee.id, values),
-        () => {
-            releaseGuard();
-            navigation.goBack();
-        },
+        (values) => draft.submit(() => createTimesheetEntry(employee.id, values)),
+        closeScreen,
     );
     return (
         <ScreenLayout
@@ -86,6 +83,7 @@ const ManualEntryForm = ({ employee, initialDate }) => {
             }
         >
             <ScrollContent>
+                <RestoredDraftAlert form={form} onRestart={onRestart} />
                 <ListSection>
                     <ListItem
                         leading={<InitialsAvatar name={getFullName(employee)} photoUrl={employee.photoUrl} />}
@@ -129,13 +127,13 @@ const ManualEntryForm = ({ employee, initialDate }) => {
 };
 
 /** Route parameters: `employeeId` and `date` (by default today). */
-const ManualEntryScreen = ({ route }) => {
+const ManualEntryScreen = ({ route, onRestart }) => {
     const { t } = useTranslation();
     const employees = useEmployees();
     const locations = useLocations();
     const employee = employees.byId.get(route.params.employeeId);
     return employee && locations.data ? (
-        <ManualEntryForm employee={employee} initialDate={route.params.date} />
+        <ManualEntryForm employee={employee} initialDate={route.params.date} onRestart={onRestart} />
     ) : (
         <ScreenLayout title={t('timesheets.manualEntry')}>
             <QueryBoundary queries={[employees, locations]}>
@@ -145,4 +143,4 @@ const ManualEntryScreen = ({ route }) => {
     );
 };
 
-export default ManualEntryScreen;
+export default withRestart(ManualEntryScreen);

@@ -17,12 +17,12 @@ import QueryBoundary from '../../../components/QueryBoundary';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScrollContent from '../../../components/ScrollContent';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useEmployees } from '../../../hooks/useOrganization';
 import { useIsOffline } from '../../../stores/connection.store';
 import { requestConfirmation } from '../../../stores/overlay.store';
 import { showToast } from '../../../utils/feedback';
 import { joinDetails } from '../../../utils/text';
+import RestoredDraftAlert from '../../outbox/RestoredDraftAlert';
 import AddItemSheet from '../AddItemSheet';
 import SerialField from '../SerialField';
 import { useItems } from '../useItems';
@@ -39,9 +39,8 @@ const HandoverForm = ({ kind, initialValues, onRestart }) => {
     const draft = useHandoverDraft(kind, initialValues);
     const { values, photos } = draft;
     const { control, setValue, handleSubmit, formState } = draft.form;
-    const { isDirty, isSubmitted, isSubmitting } = formState;
+    const { isSubmitted, isSubmitting } = formState;
     const [isAddingItem, setIsAddingItem] = useState(false);
-    const releaseGuard = useDiscardGuard(isDirty && photos.length === 0);
     const closeScreen = useCloseScreen();
 
     const isIssue = kind === 'issue';
@@ -54,11 +53,7 @@ const HandoverForm = ({ kind, initialValues, onRestart }) => {
     const isBlocked = Boolean(refusal) || isRecipientInactive || (!item && getSerialKey(values.serial) !== '');
 
     const setSerial = (serial) => setValue('serial', serial, { shouldDirty: true, shouldValidate: true });
-    const leaveScreen = () => {
-        releaseGuard();
-        closeScreen();
-    };
-    const discardPhotos = async (onDiscarded) => {
+    const discardPhotos = async () => {
         const isConfirmed = await requestConfirmation({
             title: t('equipment.handover.cancel.title'),
             message: t('equipment.handover.cancel.message'),
@@ -68,7 +63,7 @@ const HandoverForm = ({ kind, initialValues, onRestart }) => {
         });
         if (isConfirmed) {
             await draft.discard();
-            onDiscarded();
+            closeScreen();
         }
     };
     const submitForm = handleSubmit(async (fields) => {
@@ -76,24 +71,14 @@ const HandoverForm = ({ kind, initialValues, onRestart }) => {
             const title = joinDetails(item.name, isIssue ? getFullName(recipient ?? {}) : item.holderName);
             await draft.submit({ ...fields, serial: item.serial, employeeId }, title);
             showToast(t(`equipment.${kind}.done`));
-            leaveScreen();
+            closeScreen();
         }
     });
     return (
         <>
             <ScrollContent>
                 {isOffline ? <InlineAlert tone="info" message={t('equipment.handover.offline')} /> : null}
-                {draft.isResumed ? (
-                    <InlineAlert tone="info" icon="rotate-ccw" message={t('equipment.handover.resumed')}>
-                        <ActionButton
-                            variant="link"
-                            tone="info"
-                            label={t('equipment.handover.startOver')}
-                            isDisabled={isSubmitting}
-                            onPress={() => discardPhotos(onRestart)}
-                        />
-                    </InlineAlert>
-                ) : null}
+                <RestoredDraftAlert form={draft.form} onRestart={onRestart} />
                 {isIssue ? <EmployeePickerField control={control} name="employeeId" /> : null}
                 {isRecipientInactive ? <InlineAlert message={t('equipment.issue.inactive')} /> : null}
                 <SerialField control={control} setValue={setValue} />
@@ -128,7 +113,7 @@ const HandoverForm = ({ kind, initialValues, onRestart }) => {
                         variant="secondary"
                         label={t('common.cancel')}
                         isDisabled={isSubmitting}
-                        onPress={photos.length > 0 ? () => discardPhotos(leaveScreen) : navigation.goBack}
+                        onPress={photos.length > 0 ? discardPhotos : navigation.goBack}
                     />
                     <ActionButton
                         requiresConnection

@@ -1,17 +1,10 @@
 import { HANDOVER_FIELD_SCHEMAS } from '@smena/functions/domain/equipment';
-import { useEffect, useState } from 'react';
+import { assertImageType } from '@smena/functions/domain/media';
 import { useWatch } from 'react-hook-form';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import {
-    addDraftPhoto,
-    discardDraft,
-    removeDraftPhoto,
-    saveDraftValues,
-    submitHandover,
-    usePhotoQueueStore,
-} from '../../../stores/photoQueue.store';
+import { useDraftScreenForm } from '../../../hooks/useDraftForm';
+import { HANDOVER_COMMANDS } from '../../../services/equipment.service';
+import { submitHandover } from '../../../stores/photoQueue.store';
 import { useManagerId } from '../../../stores/session.store';
-import { showErrorToast } from '../../../utils/feedback';
 
 // A return's employee is the item's holder.
 const FORM_SCHEMAS = {
@@ -20,28 +13,24 @@ const FORM_SCHEMAS = {
 };
 const EMPTY_VALUES = { employeeId: '', serial: '', condition: '' };
 
-/** A handover's form and photos. From its first photo it is stored on the device, and resumes when reopened. */
-export const useHandoverDraft = (kind, initialValues) => {
+const assertImages = (files) => files.forEach(({ contentType }) => assertImageType(contentType));
+
+/** A handover's form and photos. Once it has a photo, it also stays on the device when the screen is left. */
+export const useHandoverDraft = (kind, initialValues = {}) => {
     const managerId = useManagerId();
-    const draft = usePhotoQueueStore((state) => state.drafts[kind]);
-    const [resumedValues] = useState(draft?.values);
-    const form = useValidatedForm(FORM_SCHEMAS[kind], { ...EMPTY_VALUES, ...initialValues, ...resumedValues });
-    const { employeeId, serial, condition } = useWatch({ control: form.control });
-    const isStored = Boolean(draft);
-    useEffect(() => {
-        if (isStored) {
-            saveDraftValues(managerId, kind, { employeeId, serial, condition }).catch(showErrorToast);
-        }
-    }, [isStored, managerId, kind, employeeId, serial, condition]);
-    const photos = draft?.photos ?? [];
+    const form = useDraftScreenForm(
+        FORM_SCHEMAS[kind],
+        { ...EMPTY_VALUES, ...initialValues },
+        { command: HANDOVER_COMMANDS[kind], params: initialValues, keepsFiles: true },
+    );
+    const { files: photos, addFile, removeFile, discard, submit } = form.draft;
     return {
         form,
-        values: { employeeId, serial, condition },
+        values: useWatch({ control: form.control }),
         photos,
-        isResumed: isStored && Boolean(resumedValues),
-        addPhoto: (source) => addDraftPhoto(managerId, kind, form.getValues(), source),
-        removePhoto: (photo) => removeDraftPhoto(managerId, kind, photo),
-        discard: () => discardDraft(managerId, kind),
-        submit: (fields, title) => submitHandover(managerId, { kind, fields, title, photos }),
+        addPhoto: (source) => addFile(source, assertImages),
+        removePhoto: removeFile,
+        discard,
+        submit: (fields, title) => submit(() => submitHandover(managerId, { kind, fields, title, photos })),
     };
 };
