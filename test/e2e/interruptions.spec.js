@@ -1,0 +1,311 @@
+import { uniq } from 'es-toolkit/array';
+import { COMMANDS } from '../../functions/commands/registry.js';
+import { db, listRecords } from '../support/backend.js';
+import {
+    authenticate,
+    enterPin,
+    getButton,
+    openShortcut,
+    pressButton,
+    restartApp,
+    setOffline,
+    signIn,
+    signOut,
+    VIEWPORTS,
+} from '../support/browser.js';
+import { createLeave } from '../support/company.js';
+import { deliverRequest, holdCommand, revokeSession } from '../support/faults.js';
+import { createItem } from '../support/files.js';
+import { readDevicePhotos } from '../support/filesPage.js';
+import { bindFlow, FLOWS } from '../support/flows/index.js';
+import { getTextInput, openProfileAction } from '../support/flows/steps.js';
+import { listUpcomingDates } from '../support/requests.js';
+import { expect, test } from './fixtures.js';
+
+const RESTORED_TEXT = 'Restored from where you left off.';
+
+const getHomeRow = (page, { title }, status) => getButton(page, new RegExp(`^${title} .*${status}`));
+
+const expectNoUnfinishedWork = async (page) => {
+    await expect(getButton(page, 'Settings')).toBeVisible();
+    await expect(page.getByText(/^(Interrupted work|Handover photos|Schedules to finish)$/)).toHaveCount(0);
+};
+
+const signInAgain = async (page, manager) => {
+    await authenticate(page, manager.loginEmail);
+    await enterPin(page);
+};
+
+/** Opens and fills the form of `flow` on a new device, which holds every call of its command. */
+const startFlow = async (flow, company, openApp, contextOptions) => {
+    const records = { ...company, ...(await flow.createRecords?.(company)) };
+    const page = await openApp(company.managers.regional, contextOptions);
+    const steps = bindFlow(flow, page, records);
+    const waitForCall = await holdCommand(page, flow.command);
+    await steps.openForm();
+    await steps.fillForm();
+    const listEvents = () =>
+        listRecords('auditEvents', { managerId: company.managers.regional.id, command: flow.command });
+    return { ...steps, page, records, waitForCall, listEvents };
+};
+
+/** Submits a started flow. The server commits it, and the connection drops before the reply. */
+const loseReply = async ({ page, submitForm, waitForCall }) => {
+    await submitForm();
+    const route = await waitForCall();
+    expect(await deliverRequest(route)).toHaveProperty('result');
+    await setOffline(page, true);
+    await route.abort();
+    await expect(page.getByText('The server did not answer.')).toBeVisible();
+};
+
+test('every command that writes has a flow', () => {
+    const writingCommands = Object.keys(COMMANDS).filter((name) => COMMANDS[name].isRecorded !== false);
+    expect(uniq(Object.values(FLOWS).map(({ command }) => command)).sort()).toEqual(writingCommands.sort());
+});
+
+for (const [flowName, flow] of Object.entries(FLOWS)) {
+    const hasDraft = Boolean(flow.fillForm || flow.texts);
+
+    test(`${flowName} survives a lost connection, a revoked session and restarts`, async ({ company, openApp }) => {
+        const { page, submitButton, openForm, expectFilled, submitForm, readState, waitForCall, listEvents } =
+            await startFlow(flow, company, openApp);
+        const initialState = await readState();
+        const expectRestored = async () => {
+            await expect(submitButton).toBeVisible();
+            const restoredMark = page.getByText(flow.restoredText ?? RESTORED_TEXT).filter({ visible: true });
+            await expect(restoredMark).toHaveCount(Number(hasDraft));
+            await expectFilled();
+        };
+
+        await test.step('the connection drops before the submit', async () => {
+            await expect(submitButton).toBeEnabled();
+            await page.context().setOffline(true);
+            await expect(submitButton).toBeDisabled();
+            await expectFilled();
+            await page.context().setOffline(false);
+        });
+
+        await test.step('the app restarts before the submit', async () => {
+            await restartApp(page);
+            const draftRow = flow.draftRowName
+                ? getButton(page, flow.draftRowName)
+                : getHomeRow(page, flow, 'Not sent');
+            await openForm(hasDraft ? draftRow : null);
+            await expectRestored();
+        });
+
+        await test.step('the session is revoked during the submit', async () => {
+            await submitForm();
+            const route = await waitForCall();
+            await revokeSession(route);
+            expect(await deliverRequest(route)).toMatchObject({ error: { details: { reason: 'session_expired' } } });
+            await expect(page.getByText(flow.title ? 'see whether it was saved' : 'session has ended')).toBeVisible();
+            await route.abort();
+            await signInAgain(page, company.managers.regional);
+            expect(await readState()).toEqual(initialState);
+            expect(await listEvents()).toEqual([]);
+            if (flow.title) {
+                await openForm(getHomeRow(page, flow, 'Not saved'));
+                await expectRestored();
+                await submitForm();
+            }
+        });
+
+        await test.step('a reply is lost, and the app restarts before the reply to the retry', async () => {
+            const route = await waitForCall();
+            const reply = await deliverRequest(route);
+            expect(reply).toHaveProperty('result');
+            await route.abort();
+            expect(await deliverRequest(await waitForCall())).toEqual(reply);
+            if (flow.queueRowName) {
+                await expect(getButton(page, flow.queueRowName)).toBeVisible();
+            }
+            await restartApp(page);
+            if (flow.title) {
+                await expect(getHomeRow(page, flow, 'Saved$')).toBeVisible();
+                await pressButton(page, `Remove from this list: ${flow.title}`);
+            } else {
+                await (await waitForCall()).continue();
+            }
+        });
+
+        await expectNoUnfinishedWork(page);
+        await expect.poll(readState).toMatchObject(flow.expectedState);
+        expect(await listEvents()).toHaveLength(flow.expectedEventCount ?? 1);
+        await expect.poll(() => readDevicePhotos(page)).toEqual({});
+    });
+}
+
+for (const flowName of ['requestLeave', 'closeTimesheetEntry', 'attachSignedOriginal']) {
+    test(`the open form of ${flowName} closes when its lost submit turns out saved`, async ({ company, openApp }) => {
+        const flow = FLOWS[flowName];
+        const run = await startFlow(flow, company, openApp);
+        await loseReply(run);
+        await run.expectFilled();
+        await setOffline(run.page, false);
+        await expect(run.page.getByText(`Saved after all: ${flow.title}`)).toBeVisible();
+        await expect(run.submitButton).toBeHidden();
+        expect(await run.readState()).toMatchObject(flow.expectedState);
+    });
+}
+
+test('a bonus that is typed again after a lost reply is added only on request', async ({ company, openApp }) => {
+    const flow = FLOWS.requestBonus;
+    const run = await startFlow(flow, company, openApp);
+    const { page } = run;
+    await loseReply(run);
+    await restartApp(page);
+    await expect(getHomeRow(page, flow, 'Not known yet')).toBeVisible();
+    await page.unrouteAll();
+    await setOffline(page, false);
+    await expect(getHomeRow(page, flow, 'Ana Jović.*Saved$')).toBeVisible();
+    await openShortcut(page, 'Bonuses');
+    for (const [answer, expectedCount] of [
+        ['Add another', 2],
+        ['Keep one', 2],
+        [null, 3],
+    ]) {
+        await pressButton(page, 'Request bonus');
+        await expect(getTextInput(page, 'Amount')).toHaveValue('');
+        await run.fillForm();
+        await run.submitForm();
+        if (answer) {
+            await pressButton(page, answer);
+        }
+        await expect(run.submitButton).toBeHidden();
+        await expect(getButton(page, 'Bonus details: Ana Jović')).toHaveCount(expectedCount);
+        expect(await run.readState()).toHaveLength(expectedCount);
+    }
+});
+
+test('a form that is edited after a lost reply is not applied a second time', async ({ company, openApp }) => {
+    const { page, submitForm, waitForCall, readState } = await startFlow(FLOWS.requestBonus, company, openApp);
+    await submitForm();
+    const firstRoute = await waitForCall();
+    await setOffline(page, true);
+    await firstRoute.abort();
+    await expect(page.getByText('The server did not answer.')).toBeVisible();
+    await setOffline(page, false);
+    await getTextInput(page, 'Amount').fill('3000');
+    await submitForm();
+    const secondRoute = await waitForCall();
+    // The first request was delayed in the network, and overtakes the second.
+    await page.request.fetch(firstRoute.request(), { timeout: 0 });
+    await secondRoute.continue();
+    await expect(page.getByText('saved after all, without your later changes')).toBeVisible();
+    await expect(getTextInput(page, 'Amount')).toBeHidden();
+    expect(await readState()).toMatchObject(FLOWS.requestBonus.expectedState);
+});
+
+test('a draft and its request reach neither another manager nor another employee', async ({ company, openApp }) => {
+    const { local, regional } = company.managers;
+    const flow = FLOWS.requestBonus;
+    const { page, openForm, submitForm, expectFilled, waitForCall, readState } = await startFlow(
+        flow,
+        company,
+        openApp,
+    );
+    await submitForm();
+    const route = await waitForCall();
+    await revokeSession(route);
+    await signIn(page, local.loginEmail);
+    await expectNoUnfinishedWork(page);
+    // A retry of the held request would now be sent, and applied, with the second manager's credentials.
+    await page.route('**/executeCommand', (nextRoute) => nextRoute.continue());
+    await route.abort();
+    await openForm();
+    await expect(getTextInput(page, 'Amount')).toHaveValue('');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+    await signOut(page);
+
+    await db.doc(`managers/${regional.id}`).update({ unitIds: local.unitIds });
+    await signIn(page, regional.loginEmail);
+    await openShortcut(page, 'Team');
+    await pressButton(page, /^Luka Petrović/);
+    await openProfileAction(page, 'Request bonus');
+    await expect(getButton(page, 'Employee: Luka Petrović')).toBeVisible();
+    await expect(getTextInput(page, 'Amount')).toHaveValue('');
+    await getTextInput(page, 'Amount').fill('10');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Discard');
+    await expect(getTextInput(page, 'Amount')).toBeHidden();
+    await restartApp(page);
+    await expect(getHomeRow(page, flow, '')).toHaveCount(1);
+    await openForm(getHomeRow(page, flow, 'Ana Jović.*Cannot be checked'));
+    await expectFilled();
+    await pressButton(page, 'Start over');
+    await pressButton(page, 'Discard');
+    await expect(getTextInput(page, 'Amount')).toHaveValue('');
+    await expect(page.getByText(RESTORED_TEXT)).toBeHidden();
+    expect(await readState()).toEqual([]);
+});
+
+test('a session that ends between the commit and the reply reports it, also for shared stock', async ({
+    company,
+    openApp,
+}) => {
+    const item = await createItem(null, { name: 'Shared ladder' });
+    const flow = {
+        ...FLOWS.retireItem,
+        createRecords: () => ({ item }),
+        openScreen: async (page) => {
+            await openShortcut(page, 'Equipment');
+            await pressButton(page, new RegExp(item.serial));
+        },
+    };
+    const { page, submitForm, waitForCall } = await startFlow(flow, company, openApp);
+    await submitForm();
+    const route = await waitForCall();
+    const response = await route.fetch({ timeout: 0 });
+    await revokeSession(route);
+    await expect(page.getByText('Sign in to see whether it was saved.')).toBeVisible();
+    await route.fulfill({ response });
+    await signInAgain(page, company.managers.regional);
+    await expect(getHomeRow(page, flow, 'Saved$')).toBeVisible();
+    await db.doc(`equipmentItems/${item.id}`).delete();
+});
+
+test('on a tablet, a comment survives a narrowed window but not a confirmed discard', async ({ company, openApp }) => {
+    const [date] = listUpcomingDates();
+    await createLeave(company.employees.luka, date, date, { status: 'pending' });
+    const { page, expectFilled } = await startFlow(FLOWS.rejectLeave, company, openApp, { viewport: VIEWPORTS.tablet });
+    const commentInput = getTextInput(page, 'Comment');
+    await page.setViewportSize(VIEWPORTS.phone);
+    await expect(commentInput).toBeHidden();
+    await page.setViewportSize(VIEWPORTS.tablet);
+    await expectFilled();
+    await pressButton(page, /^Luka Petrović/);
+    await pressButton(page, 'Discard');
+    await expect(commentInput).toHaveValue('');
+    await pressButton(page, 'Back');
+    await expectNoUnfinishedWork(page);
+});
+
+test('a restored document keeps each value with its field after the template has changed', async ({
+    company,
+    openApp,
+}) => {
+    const flow = FLOWS.generateDocument;
+    const { page, records, openForm, expectFilled } = await startFlow(flow, company, openApp);
+    await restartApp(page);
+    await db.doc(`documentTemplates/${records.template.id}`).update({ fields: ['country', 'purpose', 'fullName'] });
+    await openForm();
+    await expect(getTextInput(page, 'Country')).toHaveValue('');
+    await expectFilled();
+});
+
+test('suggestions that arrive after the session has ended change nothing', async ({ company, openApp }) => {
+    const { page, openForm, submitForm, readState } = await startFlow(FLOWS.suggestShifts, company, openApp);
+    const heldRoute = new Promise((resolve) => page.route('**/suggestShifts', resolve, { times: 1 }));
+    await submitForm();
+    const route = await heldRoute;
+    const response = await route.fetch({ timeout: 0 });
+    await revokeSession(route);
+    await signInAgain(page, company.managers.regional);
+    await route.fulfill({ response });
+    await openForm();
+    await expect(getButton(page, /^Mon \d+, .*Unassigned/)).toBeVisible();
+    expect(await readState()).toMatchObject({ version: 1, assignedCount: 0 });
+});
