@@ -29,7 +29,7 @@ export default {
         application: {
             requested: { title: '{{employeeName}} se prijavljuje za otvorenu smjenu', body: SHIFT },
             accepted: { title: 'Otvorena smjena je vaša', body: SHIFT },
-            rejected: { title: 'Niste dobili otvorenu smjenu', body: SHIFT },
+            rejected: { title: 'Nijeste dobili otvorenu smjenu', body: SHIFT },
         },
         swap: {
             requested: { title: '{{fromEmployeeName}} traži zamjenu smjene', body: SHIFT },
