@@ -1,9 +1,8 @@
 import { Pressable, View } from 'react-native';
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useIsOffline } from '../stores/connection.store';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Spinner from './Spinner';
+import { useButtonAction } from './useButtonAction';
 
 const VARIANTS = {
     primary: { classes: 'bg-accent-fill px-3', tone: 'inverse', textVariant: 'button' },
@@ -14,34 +13,28 @@ const VARIANTS = {
 };
 
 /**
- * While a promise from `onPress` is pending the button shows a spinner and ignores presses. `requiresConnection`
- * disables it offline. `children` follow the label, or the icon in the `stacked` variant, whose label is under its icon.
+ * `children` follow the label, or the icon in the `stacked` variant, whose label is under its icon. Other props go to
+ * useButtonAction.
  */
 const ActionButton = ({
     label,
-    onPress,
     variant = 'primary',
     tone = VARIANTS[variant].tone,
     icon,
     iconTone = tone,
-    isDisabled = false,
-    requiresConnection = false,
     accessibilityLabel = label,
     className = '',
     children,
+    ...action
 }) => {
-    const [runAction, isRunning] = useAsyncAction(onPress);
-    const isUnavailable = (useIsOffline() && requiresConnection) || isDisabled;
+    const { isRunning, stateClasses, pressableProps } = useButtonAction(action);
     const isStacked = variant === 'stacked';
     const iconView = isRunning ? <Spinner tone={tone} /> : icon && <AppIcon name={icon} size={16} tone={iconTone} />;
     return (
         <Pressable
-            role="button"
+            {...pressableProps}
             aria-label={accessibilityLabel}
-            aria-busy={isRunning}
-            disabled={isUnavailable || isRunning}
-            onPress={() => runAction()}
-            className={`min-h-11 items-center justify-center rounded-md active:opacity-70 ${isStacked ? 'py-0.5' : 'flex-row gap-1.5 py-1.5'} ${VARIANTS[variant].classes} ${isUnavailable ? 'opacity-40' : ''} ${className}`}
+            className={`min-h-11 min-w-11 items-center justify-center rounded-md active:opacity-70 ${isStacked ? 'py-0.5' : 'flex-row gap-1.5 py-1.5'} ${VARIANTS[variant].classes} ${stateClasses} ${className}`}
         >
             {isStacked ? (
                 <View className="min-h-5 flex-row items-center gap-1">
@@ -51,7 +44,12 @@ const ActionButton = ({
             ) : (
                 iconView
             )}
-            <AppText variant={VARIANTS[variant].textVariant} tone={tone} className="shrink text-center">
+            <AppText
+                isInBar={isStacked}
+                variant={VARIANTS[variant].textVariant}
+                tone={tone}
+                className="shrink text-center"
+            >
                 {label}
             </AppText>
             {isStacked ? null : children}

@@ -1,5 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
+import { useMaxFontScale } from '../theme/fontScale';
 import { TONE_CLASSES } from '../theme/tokens';
+import { preventLineBreaks } from '../utils/text';
 
 const VARIANTS = {
     display: { classes: 'font-bold text-2xl', tone: 'primary' },
@@ -16,14 +18,23 @@ const VARIANTS = {
 
 const styles = StyleSheet.create({ figure: { fontVariant: ['tabular-nums'] } });
 
-/** `variant` sets the font and size and `tone` the colour; `className` is for layout only. */
-const AppText = ({ variant = 'body', tone = VARIANTS[variant].tone, className = '', ...textProps }) => (
+/** `variant` sets the font and size, `tone` the colour and `isInBar` a lower scaling limit. `className` is for layout. */
+const AppText = ({
+    variant = 'body',
+    tone = VARIANTS[variant].tone,
+    isInBar = false,
+    className = '',
+    children,
+    ...textProps
+}) => (
     <Text
         className={`${VARIANTS[variant].classes} ${TONE_CLASSES[tone].text} ${className}`}
         style={styles[variant]}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={useMaxFontScale(isInBar)}
         {...textProps}
-    />
+    >
+        {typeof children === 'string' ? preventLineBreaks(children) : children}
+    </Text>
 );
 
 export default AppText;

@@ -53,10 +53,14 @@ const BottomSheet = ({ title, subtitle, onClose, footer, isDirty = false, hasLis
                 >
                     <View className="flex-row items-start pl-4 pr-1.5 pt-1.5">
                         <View className="flex-1 pt-2.5">
-                            <AppText variant="title" role="heading">
+                            <AppText isInBar={hasList} variant="title" role="heading">
                                 {title}
                             </AppText>
-                            {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+                            {subtitle ? (
+                                <AppText isInBar={hasList} variant="secondary">
+                                    {subtitle}
+                                </AppText>
+                            ) : null}
                         </View>
                         <IconAction icon="x" label={t('common.close')} onPress={requestClose} />
                     </View>

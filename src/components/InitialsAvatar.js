@@ -1,4 +1,5 @@
 import { Image, View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import AppText from './AppText';
 
 const getInitials = (name) =>
@@ -10,14 +11,17 @@ const getInitials = (name) =>
         .join('')
         .toUpperCase();
 
-/** An `https` photo covers the initials once it has loaded. */
-const InitialsAvatar = ({ name, photoUrl }) => (
-    <View aria-hidden className="h-9 w-9 items-center justify-center overflow-hidden rounded-full bg-accent-soft">
-        <AppText variant="label" tone="accent" allowFontScaling={false}>
-            {getInitials(name ?? '')}
-        </AppText>
-        {photoUrl?.startsWith('https://') ? <Image source={{ uri: photoUrl }} className="absolute inset-0" /> : null}
-    </View>
-);
+/** An `https` photo covers the initials once it has loaded. `isOptional` hides it where text needs the room. */
+const InitialsAvatar = ({ name, photoUrl, isOptional = false }) =>
+    useIsNarrow() && isOptional ? null : (
+        <View aria-hidden className="h-9 w-9 items-center justify-center overflow-hidden rounded-full bg-accent-soft">
+            <AppText variant="label" tone="accent" allowFontScaling={false}>
+                {getInitials(name ?? '')}
+            </AppText>
+            {photoUrl?.startsWith('https://') ? (
+                <Image source={{ uri: photoUrl }} className="absolute inset-0" />
+            ) : null}
+        </View>
+    );
 
 export default InitialsAvatar;

@@ -1,10 +1,11 @@
 import { Pressable, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useIsNarrow';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 
 /**
- * `children` go under the subtitle and `trailing` beside it. `actions` are buttons outside the pressable area.
- * Other props, such as `role` and `aria-checked`, go to the Pressable.
+ * `children` go under the subtitle, and `trailing` beside it unless the text is large. `actions` are buttons outside
+ * the pressable area. Other props, such as `role` and `aria-checked`, go to the Pressable.
  */
 const ListItem = ({
     title,
@@ -16,11 +17,13 @@ const ListItem = ({
     actions,
     onPress,
     hasChevron = Boolean(onPress) && !actions,
+    hasCheckmark = false,
     isSelected = false,
     isDisabled = false,
     children,
     ...pressableProps
 }) => {
+    const hasLargeText = useHasLargeText();
     const contentClasses = 'min-h-[52px] flex-1 flex-row items-center gap-3 px-3.5 py-2';
     const content = (
         <>
@@ -31,8 +34,12 @@ const ListItem = ({
                 </AppText>
                 {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
                 {children}
+                {trailing && hasLargeText ? (
+                    <View className="flex-row flex-wrap items-center gap-x-3">{trailing}</View>
+                ) : null}
             </View>
-            {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
+            {hasCheckmark ? <AppIcon name="check" tone="accent" /> : null}
+            {trailing && !hasLargeText ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
             {hasChevron ? <AppIcon name="chevron-right" size={18} tone="tertiary" /> : null}
         </>
     );

@@ -5,7 +5,7 @@ import AppText from './AppText';
 
 /** An empty, error or offline state. `children` are the buttons for the next step. */
 const MessageState = ({ icon, tone = 'accent', title, message, children }) => (
-    <View className="grow items-center justify-center gap-2 p-6">
+    <View className="grow items-center justify-center gap-2 px-4 py-6">
         <View className={`mb-1 h-14 w-14 items-center justify-center rounded-full ${TONE_CLASSES[tone].soft}`}>
             <AppIcon name={icon} size={24} tone={tone} />
         </View>

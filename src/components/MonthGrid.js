@@ -2,11 +2,14 @@ import { addMonthsToDate, countDaysBetween, getWeekStart, listDates } from '@sme
 import { chunk } from 'es-toolkit/array';
 import { Pressable, View } from 'react-native';
 import { useFormatters } from '../hooks/useFormatters';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import AppText from './AppText';
 
 /** `renderDay(date)` draws a day's markers, and `describeDay(date)` gives their text for screen readers. */
 const MonthGrid = ({ monthStart, today, selectedDate, onSelectDate, renderDay, describeDay }) => {
     const { formatDate } = useFormatters();
+    // Seven touch targets do not fit inside a small phone's margins.
+    const isFullWidth = useIsNarrow();
     const firstDate = getWeekStart(monthStart);
     const nextMonthStart = addMonthsToDate(monthStart, 1);
     const weeks = chunk(listDates(firstDate, Math.ceil(countDaysBetween(firstDate, nextMonthStart) / 7) * 7), 7);
@@ -25,7 +28,7 @@ const MonthGrid = ({ monthStart, today, selectedDate, onSelectDate, renderDay, d
                     <View
                         className={`min-w-6 items-center rounded-full py-0.5 ${date === today ? 'bg-accent-fill' : ''}`}
                     >
-                        <AppText variant="compact" tone={date === today ? 'inverse' : 'primary'}>
+                        <AppText isInBar variant="compact" tone={date === today ? 'inverse' : 'primary'}>
                             {Number(date.slice(-2))}
                         </AppText>
                     </View>
@@ -37,11 +40,11 @@ const MonthGrid = ({ monthStart, today, selectedDate, onSelectDate, renderDay, d
         <View
             role="radiogroup"
             aria-label={formatDate(monthStart, 'monthYear')}
-            className="rounded-lg border border-border bg-surface p-1"
+            className={`border-border bg-surface ${isFullWidth ? '-mx-4 border-y py-1' : 'rounded-lg border p-1'}`}
         >
             <View aria-hidden className="flex-row py-1.5">
                 {weeks[0].map((date) => (
-                    <AppText key={date} variant="caption" className="flex-1 text-center">
+                    <AppText key={date} isInBar variant="caption" className="flex-1 text-center">
                         {formatDate(date, 'weekday')}
                     </AppText>
                 ))}

@@ -12,11 +12,11 @@ const OfflineBanner = () => {
     return (
         <View role="alert" className="flex-row items-center justify-center gap-2 bg-warning-soft px-4 py-2">
             <AppIcon name="wifi-off" size={16} tone="warning" />
-            <AppText variant="label" tone="warning">
-                {t('common.offline.title')}
-            </AppText>
-            <AppText variant="secondary" tone="warning" className="shrink">
-                {t('common.offline.message')}
+            <AppText isInBar variant="secondary" tone="warning" className="shrink">
+                <AppText isInBar variant="label" tone="warning">
+                    {t('common.offline.title')}
+                </AppText>
+                {` · ${t('common.offline.message')}`}
             </AppText>
         </View>
     );

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSearch } from '../hooks/useSearch';
-import AppIcon from './AppIcon';
 import BottomSheet from './BottomSheet';
 import GroupedList from './GroupedList';
 import InitialsAvatar from './InitialsAvatar';
@@ -30,7 +29,7 @@ const OptionSheet = ({ title, options, value, onSelect, onClose }) => {
             title={option.label}
             subtitle={option.description}
             leading={option.hasAvatar ? <InitialsAvatar name={option.label} /> : null}
-            trailing={option.value === value ? <AppIcon name="check" tone="accent" /> : null}
+            hasCheckmark={option.value === value}
             hasChevron={false}
             onPress={() => {
                 onClose();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../stores/connection.store';
-import ActionButton from './ActionButton';
-import MessageState from './MessageState';
+import ErrorState from './ErrorState';
+import NotCachedState from './NotCachedState';
 import Spinner from './Spinner';
 import UnavailableState from './UnavailableState';
 
@@ -19,28 +19,15 @@ const QueryBoundary = ({ queries, children }) => {
     }
     if (pendingQueries.some(({ error }) => error)) {
         return (
-            <MessageState
-                icon="alert-circle"
-                tone="danger"
+            <ErrorState
                 title={t('common.loadFailed.title')}
                 message={t('common.loadFailed.message')}
-            >
-                <ActionButton
-                    label={t('common.retry')}
-                    onPress={() => pendingQueries.forEach(({ retry }) => retry())}
-                />
-            </MessageState>
+                onRetry={() => pendingQueries.forEach(({ retry }) => retry())}
+            />
         );
     }
     if (isOffline) {
-        return (
-            <MessageState
-                icon="wifi-off"
-                tone="warning"
-                title={t('common.notCached.title')}
-                message={t('common.notCached.message')}
-            />
-        );
+        return <NotCachedState />;
     }
     return (
         <View className="grow items-center justify-center p-8">

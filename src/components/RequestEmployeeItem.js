@@ -11,7 +11,7 @@ const RequestEmployeeItem = ({ employeeId, name, ...itemProps }) => {
     const { byId: unitsById } = useUnits();
     return (
         <ListItem
-            leading={<InitialsAvatar name={name} photoUrl={employee?.photoUrl} />}
+            leading={<InitialsAvatar isOptional name={name} photoUrl={employee?.photoUrl} />}
             title={name}
             subtitle={
                 employee

@@ -15,7 +15,7 @@ const ScreenHeader = ({ title, onPressTitle, actions }) => {
     const actionsWidth = BUTTON_WIDTH * Math.max(actions.length, 1);
     const maxTitleWidth = useWindowDimensions().width - BUTTON_WIDTH - actionsWidth - TOTAL_PADDING;
     const titleText = (
-        <AppText variant="title" role="heading" numberOfLines={2} className="shrink text-center">
+        <AppText isInBar variant="title" role="heading" numberOfLines={2} className="shrink text-center">
             {title}
         </AppText>
     );

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useIsNarrow';
+import { MAX_FONT_SCALE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import AppIcon from './AppIcon';
 import IconAction from './IconAction';
 
 const SearchInput = ({ label, value, onChange }) => {
     const { t } = useTranslation();
+    const hasLargeText = useHasLargeText();
     const { colors, scheme } = useTheme();
     return (
         <View className="flex-row items-center gap-2 rounded-md border border-border bg-surface pl-3">
@@ -13,9 +16,10 @@ const SearchInput = ({ label, value, onChange }) => {
             <TextInput
                 role="searchbox"
                 aria-label={label}
-                placeholder={label}
+                placeholder={hasLargeText ? t('common.search') : label}
                 placeholderTextColor={colors.tertiary}
                 keyboardAppearance={scheme}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 value={value}
                 onChangeText={onChange}
                 autoCapitalize="none"

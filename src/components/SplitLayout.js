@@ -6,7 +6,7 @@ const SplitLayout = ({ detail, children }) => {
     const isTablet = useIsTablet();
     return (
         <View className="flex-1 flex-row">
-            <View className={isTablet ? 'w-[44%] max-w-[440px] border-r border-border' : 'flex-1'}>{children}</View>
+            <View className={isTablet ? 'w-[46%] max-w-[440px] border-r border-border' : 'flex-1'}>{children}</View>
             {isTablet ? <View className="flex-1">{detail}</View> : null}
         </View>
     );

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { useFieldError } from '../hooks/useValidatedForm';
+import { MAX_FONT_SCALE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import FieldFrame from './FieldFrame';
 
@@ -23,7 +24,8 @@ const TextInputField = ({ control, name, label, hint, trailing, multiline = fals
                     textAlignVertical={multiline ? 'top' : 'center'}
                     placeholderTextColor={colors.tertiary}
                     keyboardAppearance={scheme}
-                    className={`min-w-0 flex-1 rounded-md border bg-surface px-3.5 py-2.5 font-regular text-[15px] text-primary focus:border-accent ${multiline ? 'min-h-20' : 'min-h-12'} ${error ? 'border-danger' : 'border-border'}`}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    className={`min-w-0 flex-1 rounded-md border bg-surface px-3.5 py-2.5 font-regular text-[15px] text-primary ${multiline ? 'min-h-20' : 'min-h-12'} ${error ? 'border-danger focus:border-danger' : 'border-border focus:border-accent'}`}
                     {...inputProps}
                 />
                 {trailing}

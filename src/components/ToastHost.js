@@ -3,7 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import InlineAlert from './InlineAlert';
 
-const FOOTER_CLEARANCE = 84;
+/** Clears a footer with two rows of buttons. */
+const FOOTER_CLEARANCE = 132;
 
 const TOAST_RENDERERS = {
     message: ({ isVisible, text1, props }) =>

@@ -44,3 +44,8 @@ export const TONE_CLASSES = {
 };
 
 export const TABLET_MIN_WIDTH = 768;
+
+/** iOS scales text by up to 3.6, and Android by up to 2. */
+export const MAX_FONT_SCALE = 2;
+/** For text in bars and fixed grids, which cannot grow with it. */
+export const MAX_BAR_FONT_SCALE = 1.2;

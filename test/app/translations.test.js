@@ -4,6 +4,7 @@ import { MESSAGE_CATALOGS, renderMessage } from '@smena/functions/domain/message
 import { flattenObject, mapValues } from 'es-toolkit/object';
 import i18n, { CATALOGS } from '../../src/i18n';
 import { matchLocale } from '../../src/i18n/languages';
+import { preventLineBreaks } from '../../src/utils/text';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
@@ -41,6 +42,30 @@ describe.each([
         expect(mapValues(texts, listPlaceholders)).toEqual(Object.fromEntries(expectedEntries));
         expect(Object.values(texts)).not.toContain('');
     });
+});
+
+test.each([
+    [
+        'sr',
+        /mjen|mijen|htjev|vrijem|sljed|ovdje|\bprije\b|poslije|mjesec|sedmic|vještenj|djel|dijel|nijes[tu]|uspje|provjer/i,
+    ],
+    [
+        'sr-ME',
+        /[sz]men|zamen|promen|htev|\bvreme\b|sled|ovde|\bpre\b|\bposle|mesec|nedelj|veštenj|dodel|\bnis[tu]|uspe|prover/i,
+    ],
+])('%s has no word of the other Serbian variant', (locale, pattern) => {
+    const texts = [CATALOGS, MESSAGE_CATALOGS].flatMap((catalogs) => Object.values(flattenCatalogs(catalogs, locale)));
+    expect(texts.filter((text) => pattern.test(text))).toEqual([]);
+});
+
+test.each([
+    ['Fri 8 Jan, 00:15–04:15 · Barista', 'Fri 8\u00a0Jan, 00:15–\u206004:15\u00a0· Barista'],
+    ['32 od 40 h · 8. jan 2027.', '32\u00a0od\u00a040\u00a0h\u00a0· 8.\u00a0jan\u00a02027.'],
+    ['Отдых всего 8 ч 30 мин', 'Отдых всего 8\u00a0ч 30\u00a0мин'],
+    ['11–17 Jan · 5 working days', '11–\u206017\u00a0Jan\u00a0· 5\u00a0working\u00a0days'],
+    ['22 shifts have nobody', '22 shifts have nobody'],
+])('%s keeps its ranges and units on one line', (text, expectedText) => {
+    expect(preventLineBreaks(text)).toBe(expectedText);
 });
 
 test('every key that the app names exists', () => {

@@ -36,7 +36,7 @@ test('Home shows "10 min late", calls, lists an arrival last, and covers a shift
     await pressButton(page, 'Back');
 
     const lateRows = getButton(page, /min late$/);
-    await expect(lateRows).toHaveText([/Luka Petrović.*40 min late/, /Ana JovićDorćol10 min late/]);
+    await expect(lateRows).toHaveText([/Luka Petrović.*40\smin late/, /Ana JovićDorćol10\smin late/]);
     await expect(getButton(page, /^Dorćol/)).toHaveAccessibleName(
         'Dorćol 2 late Scheduled: 2 Present: 0 Late: 2 Absent: 0',
     );
@@ -47,7 +47,7 @@ test('Home shows "10 min late", calls, lists an arrival last, and covers a shift
     await pressButton(await openSimulator(page, employees.luka), 'The chosen employee clocks in');
     await expect(getButton(page, /^Dorćol 1 late Scheduled: 2 Present: 1/)).toBeVisible();
     await page.clock.fastForward('20:00');
-    await expect(lateRows).toHaveText([/Ana Jović.*3\d min late/, /Luka Petrović.*Arrived 4\d min late/]);
+    await expect(lateRows).toHaveText([/Ana Jović.*3\d\smin late/, /Luka Petrović.*Arrived 4\d\smin late/]);
     await lateRows.first().click();
     await expect(getHeading(page, 'Ana Jović')).toBeVisible();
 

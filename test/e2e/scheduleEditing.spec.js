@@ -59,7 +59,7 @@ test('an overlap blocks publishing and is listed by name and time', async ({ com
     await expect(slot).not.toBeInViewport();
     await pressButton(page, 'Publish');
     await expect(page.getByText('Publishing is blocked')).toBeVisible();
-    await pressButton(page, /^Đorđe Marković Sun .*08:00–16:00 and 14:00–22:00 Overlapping shifts/);
+    await pressButton(page, /^Đorđe Marković Sun .*08:00–\u206016:00 and 14:00–\u206022:00 Overlapping shifts/);
     await expect(slot).toBeInViewport();
     await expect(page.getByText('Draft · saved')).toBeVisible();
 });
@@ -101,7 +101,7 @@ test('a drag from the tray scrolls the grid at its edge', async ({ company, open
     await expect(getSlot(page, 'Sun', 'Unassigned')).toBeInViewport({ ratio: 0.9 });
     await page.mouse.up();
     await expect(getSlot(page, 'Sun', 'Luka Petrović')).toBeVisible();
-    await expect(page.getByText('06–14')).toBeInViewport();
+    await expect(page.getByText('06–\u206014')).toBeInViewport();
 });
 
 test('the day view assigns from a ranked list that explains who does not fit', async ({ company, openApp }) => {

@@ -113,7 +113,7 @@ test('a manual entry is prefilled, refuses a clock-out before the clock-in, and 
     await page.getByLabel('Reason').fill('Forgot phone');
     await expect(page.getByRole('alert')).toHaveCount(0);
     await page.getByLabel('Clock-in').fill('21.30');
-    await expect(page.getByRole('alert')).toHaveText(/^Overlaps the entry of .* 20:00–22:00$/);
+    await expect(page.getByRole('alert')).toHaveText(/^Overlaps the entry of .* 20:00–\u206022:00$/);
     await page.getByLabel('Clock-in').fill('22');
     await expect(page.getByRole('alert')).toHaveCount(0);
 
@@ -130,7 +130,7 @@ test('a manual entry is prefilled, refuses a clock-out before the clock-in, and 
 
     await selectTab(page, 'Timesheet');
     await pressButton(page, 'Previous month');
-    await pressButton(page, /22:00–06:00 · Vračar · Forgot phone Manual 8:00$/);
+    await pressButton(page, /22:00–\u206006:00 · Vračar · Forgot phone Manual 8:00$/);
     await page.getByLabel('Reason').fill('Wrong person');
     await pressButton(page, 'Delete');
     await enterPin(page);
@@ -158,7 +158,7 @@ test('the calendar shows shifts and leave, biometrics close an entry, and five w
     await pressButton(page, 'Previous month');
     await expect(page.getByRole('radio', { name: 'Approved leave' })).toHaveCount(2);
     await page.getByRole('radio', { name: / 11 \w+, 06:00–14:00/ }).click();
-    await expect(getButton(page, '06:00–14:00 Barista · Dorćol')).toBeVisible();
+    await expect(getButton(page, '06:00–\u206014:00 Barista · Dorćol')).toBeVisible();
 
     await selectTab(page, 'Timesheet');
     await pressButton(page, 'Previous month');
@@ -206,7 +206,7 @@ test('Home, Team and an opened profile are readable after a cold start offline',
     await expect(getButton(page, /^Dorćol 1 late/)).toBeVisible();
     await expect(getButton(page, 'Call Luka Petrović')).toBeEnabled();
     await openAnaProfile(page);
-    await expect(getButton(page, /^23:58–23:59/)).toBeVisible();
+    await expect(getButton(page, /^23:58–\u206023:59/)).toBeVisible();
     await selectTab(page, 'Timesheet');
     await expect(page.getByRole('group', { name: 'Worked: 0:00' })).toBeVisible();
     await expect(getButton(page, 'Add manual entry')).toBeDisabled();

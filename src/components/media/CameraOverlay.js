@@ -11,6 +11,7 @@ import IconAction from '../IconAction';
 import MessageState from '../MessageState';
 import Overlay from '../Overlay';
 import ScreenLayout from '../ScreenLayout';
+import ScrollContent from '../ScrollContent';
 
 /**
  * The full-screen frame of a camera view. `renderView` receives the view's `isActive`, `isTorchOn` and `onError`.
@@ -34,7 +35,7 @@ const CameraOverlay = ({ title, renderView, footer, fallback, onClose }) => {
     const header = (
         <View className="min-h-14 flex-row items-center px-1.5">
             <IconAction icon="x" tone="primary" label={t('common.close')} onPress={onClose} />
-            <AppText variant="title" role="heading" className="flex-1 text-center">
+            <AppText isInBar variant="title" role="heading" className="flex-1 text-center">
                 {title}
             </AppText>
             <IconAction
@@ -50,19 +51,21 @@ const CameraOverlay = ({ title, renderView, footer, fallback, onClose }) => {
             <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} className="flex-1">
                 <ScreenLayout header={header} footer={isUnavailable ? null : footer}>
                     {isUnavailable ? (
-                        <MessageState
-                            icon="camera-off"
-                            tone="warning"
-                            title={t(hasFailed ? 'media.camera.failed' : 'media.camera.denied')}
-                            message={fallback.message}
-                        >
-                            <ActionButton label={fallback.label} onPress={fallback.onPress} />
-                            <ActionButton
-                                variant="secondary"
-                                label={t(hasFailed ? 'common.retry' : 'media.camera.openSettings')}
-                                onPress={hasFailed ? () => setHasFailed(false) : openSettings}
-                            />
-                        </MessageState>
+                        <ScrollContent>
+                            <MessageState
+                                icon="camera-off"
+                                tone="warning"
+                                title={t(hasFailed ? 'media.camera.failed' : 'media.camera.denied')}
+                                message={fallback.message}
+                            >
+                                <ActionButton label={fallback.label} onPress={fallback.onPress} />
+                                <ActionButton
+                                    variant="secondary"
+                                    label={t(hasFailed ? 'common.retry' : 'media.camera.openSettings')}
+                                    onPress={hasFailed ? () => setHasFailed(false) : openSettings}
+                                />
+                            </MessageState>
+                        </ScrollContent>
                     ) : (
                         <View className="flex-1 bg-scrim">
                             {access === 'granted'

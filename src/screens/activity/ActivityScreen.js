@@ -23,8 +23,8 @@ const ActivityScreen = ({ route }) => {
     const query = usePagedSubscription(filterId ? null : ACTIVITY_QUERY);
     return (
         <ScreenLayout
-            title={joinDetails(
-                t('activity.title'),
+            title={t('activity.title')}
+            subtitle={joinDetails(
                 employee && getFullName(employee),
                 location?.name,
                 weekStart && formatWeek(weekStart),

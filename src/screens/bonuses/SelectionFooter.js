@@ -39,7 +39,7 @@ const SelectionFooter = ({ selection: { selectedBonuses, removedBonuses, refusal
                 <>
                     <View aria-live="polite" className="flex-row flex-wrap items-center justify-between gap-x-3">
                         <AppText variant="secondary">{t('bonuses.selectedCount', { number: count })}</AppText>
-                        <AppText variant="figure" className="shrink">
+                        <AppText isInBar variant="figure" className="shrink">
                             {totalText}
                         </AppText>
                     </View>

@@ -71,6 +71,7 @@ const EquipmentScreen = ({ navigation }) => {
                 },
                 {
                     icon: 'plus',
+                    tone: 'accent',
                     label: t('equipment.add.title'),
                     requiresConnection: true,
                     onPress: () => setAddRequest({}),

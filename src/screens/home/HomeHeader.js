@@ -29,8 +29,14 @@ const HomeHeader = () => {
     return (
         <View className="flex-row items-center py-3 pl-4 pr-1.5">
             <View className="flex-1">
-                <AppText variant="secondary">{formatDate(getDeviceDate(now), 'weekdayDayMonthLong')}</AppText>
-                <AppText variant={width / fontScale < MIN_LARGE_GREETING_WIDTH ? 'title' : 'display'} role="heading">
+                <AppText isInBar variant="secondary">
+                    {formatDate(getDeviceDate(now), 'weekdayDayMonthLong')}
+                </AppText>
+                <AppText
+                    isInBar
+                    variant={width / fontScale < MIN_LARGE_GREETING_WIDTH ? 'title' : 'display'}
+                    role="heading"
+                >
                     {[t(`home.greetings.${getDayPeriod(new Date(now).getHours())}`), firstName]
                         .filter(Boolean)
                         .join(', ')}

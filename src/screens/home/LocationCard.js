@@ -14,10 +14,12 @@ const LocationCard = ({ location: { id, name, status, condition } }) => {
             className="mb-3 rounded-lg border border-border bg-surface active:bg-muted"
         >
             <View className="flex-row items-center gap-2 px-3.5 pb-1 pt-3">
-                <AppText variant="strong" className="shrink grow">
-                    {name}
-                </AppText>
-                <StatusLabel tone={condition.tone} label={condition.label} />
+                <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+                    <AppText variant="strong" className="shrink">
+                        {name}
+                    </AppText>
+                    <StatusLabel tone={condition.tone} label={condition.label} />
+                </View>
                 <AppIcon name="chevron-right" size={18} tone="tertiary" />
             </View>
             <StaffCounts status={status} />

@@ -18,7 +18,7 @@ const ShortcutButton = ({ icon, label, onPress }) => (
         className="min-w-11 flex-auto items-center gap-1 px-0.5 py-2.5 active:opacity-60"
     >
         <AppIcon name={icon} size={22} tone="accent" />
-        <AppText variant="caption" className="text-center">
+        <AppText isInBar variant="caption" className="text-center">
             {label}
         </AppText>
     </Pressable>

@@ -10,7 +10,7 @@ const AbsenceMarker = ({ status, label }) => {
     return (
         <View className={`flex-row items-center gap-0.5 rounded-sm px-1 ${TONE_CLASSES[tone].soft}`}>
             <AppIcon name={status === 'approved' ? 'check' : 'clock'} size={11} tone={tone} />
-            <AppText variant="caption" tone={tone}>
+            <AppText isInBar variant="caption" tone={tone}>
                 {label}
             </AppText>
         </View>

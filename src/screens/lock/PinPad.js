@@ -26,7 +26,7 @@ const PinPad = ({ title, message, error, pin, dotCount, onChange, onPressBiometr
         <View className={`items-center ${isSpacious ? 'gap-4' : 'gap-2'}`}>
             {isSpacious ? <AppLogo /> : null}
             <View className="w-full gap-1">
-                <AppText variant="display" role="heading" className="text-center">
+                <AppText isInBar variant="display" role="heading" className="text-center">
                     {title}
                 </AppText>
                 <AppText

@@ -16,21 +16,15 @@ const LocationPin = ({ pin: { name, condition, hasLabel, offset }, onPress }) =>
                 role="button"
                 aria-label={`${name}: ${label}`}
                 onPress={onPress}
-                className="h-11 min-w-11 items-center justify-end active:opacity-70"
+                className="min-h-11 min-w-11 items-center justify-end active:opacity-70"
             >
                 <View
-                    className={`h-8 flex-row items-center gap-1 rounded-full border px-2 ${soft}`}
+                    className={`min-h-8 flex-row items-center gap-1 rounded-full border px-2 ${soft}`}
                     style={{ borderColor: colors[tone] }}
                 >
                     <AppIcon name={icon} size={14} tone={tone} />
                     {hasLabel ? (
-                        <AppText
-                            variant="label"
-                            tone={tone}
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={1.2}
-                            className="max-w-20"
-                        >
+                        <AppText variant="label" tone={tone} numberOfLines={1} isInBar className="max-w-20">
                             {name}
                         </AppText>
                     ) : null}

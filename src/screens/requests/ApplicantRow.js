@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import ContactActions from '../../components/ContactActions';
 import RequestEmployeeItem from '../../components/RequestEmployeeItem';
 import RequestStatus from '../../components/RequestStatus';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useEmployees } from '../../hooks/useOrganization';
 import { assignOpenShift } from '../../services/shiftRequest.service';
 import { requestConfirmation } from '../../stores/overlay.store';
@@ -15,7 +14,6 @@ const ApplicantRow = ({ application, candidate, describeCandidate }) => {
     const { t } = useTranslation();
     const { describeConflict } = useScheduleText();
     const { employeeId, employeeName: name, status, decidedByName } = application;
-    const isNarrow = useIsNarrow();
     const employee = useEmployees().byId.get(employeeId);
     const assignShift = async () => {
         const message = [...new Set(candidate.conflicts.map(describeConflict)), t('requests.open.assignMessage')].join(
@@ -35,7 +33,7 @@ const ApplicantRow = ({ application, candidate, describeCandidate }) => {
         <RequestEmployeeItem
             employeeId={employeeId}
             name={name}
-            {...(isNarrow && { leading: null })}
+
             subtitle={describeCandidate(employeeId, candidate?.weekMinutes)}
             actions={
                 candidate && candidate.fit !== 'blocked' ? (

@@ -8,7 +8,6 @@ import BottomSheet from '../../components/BottomSheet';
 import ButtonRow from '../../components/ButtonRow';
 import InlineAlert from '../../components/InlineAlert';
 import QueryBoundary from '../../components/QueryBoundary';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { useEmployees, useLocations, useManager } from '../../hooks/useOrganization';
 import { showToast } from '../../utils/feedback';
@@ -35,7 +34,6 @@ const FallbackSheet = ({ queries, messageKey, onClose }) => {
 const CandidateSheet = ({ location, weekStart, shiftId, onClose }) => {
     const { t } = useTranslation();
     const { formatShiftTime, formatShiftPosition } = useShiftText();
-    const isNarrow = useIsNarrow();
     const now = useNow();
     const manager = useManager();
     const employees = useEmployees();
@@ -114,7 +112,6 @@ const CandidateSheet = ({ location, weekStart, shiftId, onClose }) => {
                         ) : null
                     }
                     getItemProps={(candidate) => ({
-                        ...(isNarrow && { leading: null }),
                         subtitle: describeCandidate(
                             candidate.employee.id,
                             candidate.isChecked ? candidate.weekMinutes : undefined,

@@ -1,7 +1,6 @@
 import { sortSwaps } from '@smena/functions/domain/shiftRequests';
-import { compact } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
 import GroupedList from '../../components/GroupedList';
 import ListItem from '../../components/ListItem';
 import MessageState from '../../components/MessageState';
@@ -9,7 +8,6 @@ import QueryBoundary from '../../components/QueryBoundary';
 import RequestStatus from '../../components/RequestStatus';
 import { usePagedSubscription, useSubscription } from '../../hooks/useSubscription';
 import { DECIDED_SWAPS_QUERY, PENDING_SWAPS_QUERY } from '../../services/shiftRequest.service';
-import { joinDetails } from '../../utils/text';
 import { useShiftText } from './useShiftText';
 
 const SwapList = ({ selectedId, onSelect }) => {
@@ -17,18 +15,16 @@ const SwapList = ({ selectedId, onSelect }) => {
     const { formatShiftTime, formatShiftPosition } = useShiftText();
     const pending = useSubscription(PENDING_SWAPS_QUERY);
     const history = usePagedSubscription(DECIDED_SWAPS_QUERY);
+    const describeShifts = (shifts) =>
+        [...shifts.map(formatShiftTime), ...uniq(shifts.map(formatShiftPosition))].join('\n');
     const renderSwap = (swap) => (
         <ListItem
             icon={swap.toShiftId ? 'repeat' : 'arrow-right'}
             title={compact([swap.fromEmployeeName, swap.toEmployeeName]).join(swap.toShiftId ? ', ' : ' → ')}
+            subtitle={describeShifts(compact([swap.fromShift, swap.toShift]))}
             isSelected={swap.id === selectedId}
             onPress={() => onSelect(swap)}
         >
-            {compact([swap.fromShift, swap.toShift]).map((shift, index) => (
-                <AppText key={index} variant="secondary">
-                    {joinDetails(formatShiftTime(shift), formatShiftPosition(shift))}
-                </AppText>
-            ))}
             {swap.status === 'pending' ? null : <RequestStatus status={swap.status} deciderName={swap.decidedByName} />}
         </ListItem>
     );

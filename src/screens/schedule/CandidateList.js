@@ -65,7 +65,7 @@ const CandidateList = ({ shift, weekShifts, people, header, getItemProps }) => {
         const unitName = !staff.includes(employee) && unitsById.get(employee.homeUnitId)?.name;
         return (
             <ListItem
-                leading={<InitialsAvatar name={getFullName(employee)} photoUrl={employee.photoUrl} />}
+                leading={<InitialsAvatar isOptional name={getFullName(employee)} photoUrl={employee.photoUrl} />}
                 title={getFullName(employee)}
                 subtitle={joinDetails(
                     employee.roles.join(', '),

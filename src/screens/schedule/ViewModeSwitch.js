@@ -11,7 +11,8 @@ const ViewModeSwitch = ({ mode, onChange }) => {
     const { t } = useTranslation();
     const options = Object.keys(MODE_ICONS).map((value) => ({ value, label: t(`schedule.views.${value}`) }));
     const other = options.find(({ value }) => value !== mode);
-    return useWindowDimensions().width < MIN_SEGMENTED_WIDTH ? (
+    const { width, fontScale } = useWindowDimensions();
+    return width / fontScale < MIN_SEGMENTED_WIDTH ? (
         <IconAction
             isOutlined
             icon={MODE_ICONS[other.value]}

@@ -5,6 +5,7 @@ import QueryBoundary from '../../components/QueryBoundary';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useNow } from '../../hooks/useNow';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { BarRegion } from '../../theme/fontScale';
 import ConflictSummary from './ConflictSummary';
 import DaySelector from './DaySelector';
 import EmptyWeek from './EmptyWeek';
@@ -47,25 +48,29 @@ const WeekBoard = ({ editor, toolbarActions }) => {
         <View ref={boardRef} collapsable={false} className={`flex-1 ${isTablet ? 'flex-row gap-4 p-4' : ''}`}>
             {isTablet ? <PeopleSidebar {...peopleProps} /> : null}
             <View className="flex-1">
-                <View className={`gap-2 ${isTablet ? 'pb-3' : 'px-3 py-2'}`}>
-                    <View className="flex-row flex-wrap items-center justify-between gap-2">
-                        <View className={isTablet ? 'w-[300px]' : 'grow basis-[200px]'}>
-                            <WeekSelector editor={editor} />
+                <BarRegion>
+                    <View className={`gap-2 ${isTablet ? 'pb-3' : 'px-3 py-2'}`}>
+                        <View className="flex-row flex-wrap items-center justify-between gap-2">
+                            <View className={toolbarActions ? 'w-[300px]' : 'grow basis-[200px]'}>
+                                <WeekSelector editor={editor} />
+                            </View>
+                            {isTablet ? (
+                                toolbarActions
+                            ) : (
+                                <ViewModeSwitch mode={view.mode} onChange={(mode) => setView({ ...view, mode })} />
+                            )}
                         </View>
-                        {toolbarActions ?? (
-                            <ViewModeSwitch mode={view.mode} onChange={(mode) => setView({ ...view, mode })} />
+                        {dayIndex === null ? null : (
+                            <DaySelector
+                                week={week}
+                                dayIndex={dayIndex}
+                                onChange={(index) => setView({ ...view, dayIndex: index })}
+                            />
                         )}
+                        <WeekAlerts editor={editor} />
+                        <SuggestionBanner editor={editor} />
                     </View>
-                    {dayIndex === null ? null : (
-                        <DaySelector
-                            week={week}
-                            dayIndex={dayIndex}
-                            onChange={(index) => setView({ ...view, dayIndex: index })}
-                        />
-                    )}
-                    <WeekAlerts editor={editor} />
-                    <SuggestionBanner editor={editor} />
-                </View>
+                </BarRegion>
                 <QueryBoundary queries={editor.queries}>
                     {shifts.length === 0 ? (
                         <EmptyWeek editor={editor} />

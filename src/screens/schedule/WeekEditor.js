@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import OptionSheet from '../../components/OptionSheet';
 import ScreenLayout from '../../components/ScreenLayout';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLocations } from '../../hooks/useOrganization';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { undoEdit } from '../../stores/scheduleEditor.store';
@@ -12,13 +12,16 @@ import { useScheduleEditor } from './useScheduleEditor';
 import WeekActions from './WeekActions';
 import WeekBoard from './WeekBoard';
 
+/** Below this width, the week's actions do not fit beside its name. */
+const MIN_TOOLBAR_WIDTH = 1080;
+
 /**
  * Owns the editor object that every part of the screen receives. It adds `openSheet(Sheet, props)`, which renders
  * a sheet with `editor` and `onClose`, and `focusShift(shiftId)`, which scrolls to a slot and marks it.
  */
 const WeekEditor = ({ location, weekStart, onChangeWeek, onChangeLocation }) => {
     const { t } = useTranslation();
-    const isTablet = useIsTablet();
+    const hasToolbar = useWindowDimensions().width >= MIN_TOOLBAR_WIDTH;
     const { records: locations } = useLocations();
     const [sheet, setSheet] = useState(null);
     const [focus, setFocus] = useState(null);
@@ -64,9 +67,9 @@ const WeekEditor = ({ location, weekStart, onChangeWeek, onChangeLocation }) => 
                 },
                 { icon: 'more-horizontal', label: t('common.moreActions'), onPress: () => openSheet(WeekMenuSheet) },
             ]}
-            footer={isTablet ? null : weekActions}
+            footer={hasToolbar ? null : weekActions}
         >
-            <WeekBoard editor={editor} toolbarActions={isTablet ? weekActions : null} />
+            <WeekBoard editor={editor} toolbarActions={hasToolbar ? weekActions : null} />
             {sheet?.scheduleId === scheduleId ? (
                 <sheet.Sheet editor={editor} onClose={() => setSheet(null)} {...sheet.props} />
             ) : null}

@@ -23,7 +23,7 @@ export const usePublishing = (editor, onBlocked) => {
         ];
         return requestConfirmation({
             title: t(isPublished ? 'schedule.publish.changesQuestion' : 'schedule.publish.question'),
-            message: sentences.filter(Boolean).join(' '),
+            message: sentences.filter(Boolean).join('\n'),
             confirmLabel: t('schedule.publish.action'),
         });
     };

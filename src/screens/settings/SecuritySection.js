@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import CenteredLayout from '../../components/CenteredLayout';
 import ListItem from '../../components/ListItem';
 import ListSection from '../../components/ListSection';
-import Overlay from '../../components/Overlay';
 import SwitchItem from '../../components/SwitchItem';
 import { confirmIdentity, setBiometricsEnabled, setPin, useLockStore } from '../../stores/lock.store';
 import { showToast } from '../../utils/feedback';
 import NewPinForm from '../lock/NewPinForm';
+import PinOverlay from '../lock/PinOverlay';
 import { useHasBiometrics } from '../lock/useHasBiometrics';
 
 const SecuritySection = () => {
@@ -42,17 +40,9 @@ const SecuritySection = () => {
                 <ListItem icon="lock" title={t('access.changePin')} onPress={startPinChange} />
             </ListSection>
             {isChangingPin ? (
-                <Overlay onClose={closePinForm}>
-                    <CenteredLayout>
-                        <NewPinForm title={t('access.newPin')} onSubmit={changePin} />
-                        <ActionButton
-                            variant="link"
-                            className="self-center"
-                            label={t('common.cancel')}
-                            onPress={closePinForm}
-                        />
-                    </CenteredLayout>
-                </Overlay>
+                <PinOverlay onCancel={closePinForm}>
+                    <NewPinForm title={t('access.newPin')} onSubmit={changePin} />
+                </PinOverlay>
             ) : null}
         </>
     );

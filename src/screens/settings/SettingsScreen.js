@@ -40,7 +40,7 @@ const SettingsScreen = () => {
                 {manager ? (
                     <ListSection>
                         <ListItem
-                            leading={<InitialsAvatar name={manager.employeeName} />}
+                            leading={<InitialsAvatar isOptional name={manager.employeeName} />}
                             title={manager.employeeName}
                             subtitle={manager.loginEmail}
                         />

@@ -9,8 +9,8 @@ import ListItem from '../../components/ListItem';
 import ListSection from '../../components/ListSection';
 import StatusLabel from '../../components/StatusLabel';
 import { useFeatureEntries } from '../../context/FeatureContext';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useUnits } from '../../hooks/useOrganization';
+import { BarRegion } from '../../theme/fontScale';
 import { describePosition } from '../../utils/text';
 import OffboardingAlerts from './OffboardingAlerts';
 import { useManagers } from './useManagers';
@@ -23,23 +23,24 @@ const EmployeeProfile = ({ employee, initialTabKey, initialDate }) => {
     const [tabKey, setTabKey] = useState(initialTabKey);
     const tab = tabs.find(({ key }) => key === tabKey) ?? tabs[0];
     const manager = useManagers().find(({ id }) => id === employee.managerId);
-    const isNarrow = useIsNarrow();
     const name = getFullName(employee);
     return (
         <>
             <View className="w-full max-w-[720px] gap-2 self-center pt-3">
                 <View className="gap-2 px-4">
-                    <ListSection>
-                        <ListItem
-                            leading={isNarrow ? null : <InitialsAvatar name={name} photoUrl={employee.photoUrl} />}
-                            title={describePosition(employee, unitsById)}
-                            subtitle={manager ? t('team.reportsTo', { name: manager.employeeName }) : null}
-                            actions={<ContactActions hasMessageButton name={name} phone={employee.phone} />}
-                        >
-                            {employee.active ? null : <StatusLabel label={t('team.former')} />}
-                        </ListItem>
-                    </ListSection>
-                    {employee.active ? null : <OffboardingAlerts employee={employee} onOpenTab={setTabKey} />}
+                    <BarRegion>
+                        <ListSection>
+                            <ListItem
+                                leading={<InitialsAvatar isOptional name={name} photoUrl={employee.photoUrl} />}
+                                title={describePosition(employee, unitsById)}
+                                subtitle={manager ? t('team.reportsTo', { name: manager.employeeName }) : null}
+                                actions={<ContactActions hasMessageButton name={name} phone={employee.phone} />}
+                            >
+                                {employee.active ? null : <StatusLabel label={t('team.former')} />}
+                            </ListItem>
+                        </ListSection>
+                        {employee.active ? null : <OffboardingAlerts employee={employee} onOpenTab={setTabKey} />}
+                    </BarRegion>
                 </View>
                 <FilterPills
                     label={t('team.profileSections')}

@@ -3,17 +3,15 @@ import { memo } from 'react';
 import ContactActions from '../../components/ContactActions';
 import InitialsAvatar from '../../components/InitialsAvatar';
 import ListItem from '../../components/ListItem';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { describePosition } from '../../utils/text';
 
 const EmployeeRow = ({ employee, unitsById, isSelected, onOpen }) => {
-    const isNarrow = useIsNarrow();
     const name = getFullName(employee);
     return (
         <ListItem
             title={name}
             subtitle={describePosition(employee, unitsById)}
-            leading={isNarrow ? null : <InitialsAvatar name={name} photoUrl={employee.photoUrl} />}
+            leading={<InitialsAvatar isOptional name={name} photoUrl={employee.photoUrl} />}
             actions={<ContactActions hasMessageButton name={name} phone={employee.phone} />}
             isSelected={isSelected}
             onPress={() => onOpen(employee.id)}

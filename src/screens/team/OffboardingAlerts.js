@@ -39,6 +39,7 @@ const OffboardingAlerts = ({ employee, onOpenTab }) => {
                     <ActionButton
                         requiresConnection
                         variant="link"
+                        tone="warning"
                         label={t('team.offboarding.open')}
                         onPress={openShifts}
                     />
@@ -48,6 +49,7 @@ const OffboardingAlerts = ({ employee, onOpenTab }) => {
                 <InlineAlert tone="warning" icon="package" message={t('team.offboarding.items', { count: itemCount })}>
                     <ActionButton
                         variant="link"
+                        tone="warning"
                         label={t('team.offboarding.show')}
                         onPress={() => onOpenTab('equipment')}
                     />

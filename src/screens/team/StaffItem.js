@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import ContactActions from '../../components/ContactActions';
 import InitialsAvatar from '../../components/InitialsAvatar';
 import ListItem from '../../components/ListItem';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useEmployees } from '../../hooks/useOrganization';
 import { joinDetails } from '../../utils/text';
 
@@ -11,7 +10,6 @@ import { joinDetails } from '../../utils/text';
 const StaffItem = ({ employeeId, name, subtitle, actions, children }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const isNarrow = useIsNarrow();
     const employees = useEmployees();
     const employee = employees.byId.get(employeeId);
     const isOutsideScope = Boolean(employees.data) && !employee;
@@ -23,7 +21,7 @@ const StaffItem = ({ employeeId, name, subtitle, actions, children }) => {
                 isOutsideScope && t('team.outsideScope'),
                 employee?.active === false && t('team.former'),
             )}
-            leading={isNarrow ? null : <InitialsAvatar name={name} photoUrl={employee?.photoUrl} />}
+            leading={<InitialsAvatar isOptional name={name} photoUrl={employee?.photoUrl} />}
             onPress={isOutsideScope ? undefined : () => navigation.navigate('EmployeeProfile', { employeeId })}
             actions={
                 <>

@@ -2,12 +2,12 @@ import { buildFileName, PDF_TYPE } from '@smena/functions/domain/media';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ActionButton from '../../../components/ActionButton';
 import AppText from '../../../components/AppText';
+import ErrorState from '../../../components/ErrorState';
 import IconAction from '../../../components/IconAction';
 import TransferProgress from '../../../components/media/TransferProgress';
 import { useMediaFile } from '../../../components/media/useMediaFile';
-import MessageState from '../../../components/MessageState';
+import NotCachedState from '../../../components/NotCachedState';
 import ScreenLayout from '../../../components/ScreenLayout';
 import Spinner from '../../../components/Spinner';
 import { getServices } from '../../../context/appServices';
@@ -17,26 +17,10 @@ import ZoomableImage from './ZoomableImage';
 const FileContent = ({ title, media: { file, uri, error, fraction, retry, reportUnreadable } }) => {
     const { t } = useTranslation();
     if (error?.reason === 'offline') {
-        return (
-            <MessageState
-                icon="wifi-off"
-                tone="warning"
-                title={t('common.notCached.title')}
-                message={t('common.notCached.message')}
-            />
-        );
+        return <NotCachedState />;
     }
     if (error) {
-        return (
-            <MessageState
-                icon="alert-circle"
-                tone="danger"
-                title={t('media.viewer.failed')}
-                message={describeError(error)}
-            >
-                <ActionButton label={t('common.retry')} onPress={retry} />
-            </MessageState>
-        );
+        return <ErrorState title={t('media.viewer.failed')} message={describeError(error)} onRetry={retry} />;
     }
     if (!file) {
         return (
@@ -84,7 +68,8 @@ const FileViewerScreen = ({ route }) => {
     );
     return (
         <ScreenLayout
-            title={title}
+            title={t('media.viewer.title')}
+            subtitle={title}
             actions={[
                 { icon: 'download', label: t('media.viewer.save'), isDisabled: !file, onPress: saveCurrentFile },
                 {

@@ -98,7 +98,7 @@ const ScheduleGrid = ({ ref, editor, today, onlyDayIndex, dragStore, selectedEmp
                 isBlocked={conflict?.isBlocking}
                 isHighlighted={shift.id === focus?.shiftId || shift.employeeId === selectedEmployeeId}
                 isUnpublished={unpublishedIds.has(shift.id)}
-                hasFullName={columnWidth > 170}
+                hasFullName={viewport.hasWideColumns}
                 dragStore={dragStore}
                 onPress={onPressSlot}
             />

@@ -10,7 +10,7 @@ import { getConflictIcon } from '../conflictIcons';
 const APPEARANCES = {
     assigned: { fill: 'bg-muted', border: 'border border-transparent', tone: 'primary' },
     empty: { fill: 'justify-center', border: 'border border-dashed border-tertiary', tone: 'tertiary', icon: 'plus' },
-    open: { fill: 'bg-info-soft', border: 'border border-transparent', tone: 'info', icon: 'users' },
+    open: { fill: 'bg-info-soft', border: 'border border-transparent', tone: 'info' },
     suggested: { fill: 'bg-purple-soft', border: 'border border-dashed border-purple', tone: 'purple', icon: 'zap' },
     warning: { fill: 'bg-warning-soft', border: 'border border-transparent', tone: 'warning' },
     blocked: { fill: 'bg-danger-soft', border: 'border border-danger', tone: 'danger' },
@@ -33,6 +33,22 @@ const getAppearance = (shift, conflictType, isBlocked) => {
 };
 
 const abbreviateName = (name) => name.replace(/ (\S)\S*$/, ' $1.');
+
+const OpenSlotLabel = ({ applicantCount, tone }) => (
+    <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
+        <AppText variant="compact" tone={tone}>
+            {useTranslation().t('schedule.slot.open')}
+        </AppText>
+        {applicantCount > 0 ? (
+            <View className="flex-row items-center gap-1">
+                <AppIcon name="users" size={12} tone={tone} />
+                <AppText variant="compact" tone={tone}>
+                    {applicantCount}
+                </AppText>
+            </View>
+        ) : null}
+    </View>
+);
 
 const SlotCell = ({
     shift,
@@ -68,11 +84,12 @@ const SlotCell = ({
                 className={`flex-1 flex-row items-center gap-1 rounded-sm px-1.5 active:opacity-60 ${DROP_TARGET_CLASSES[dropFit] ?? `${fill} ${isHighlighted ? 'border-2 border-accent' : border}`}`}
             >
                 {icon ? <AppIcon name={icon} size={text ? 12 : 16} tone={tone} /> : null}
-                {text ? (
-                    <AppText variant="compact" tone={tone} numberOfLines={shift.isOpen ? 2 : 1} className="shrink">
-                        {holderName && !hasFullName ? abbreviateName(holderName) : text}
+                {holderName ? (
+                    <AppText variant="compact" tone={tone} numberOfLines={1} className="shrink">
+                        {hasFullName ? holderName : abbreviateName(holderName)}
                     </AppText>
                 ) : null}
+                {!holderName && shift.isOpen ? <OpenSlotLabel applicantCount={applicantCount} tone={tone} /> : null}
                 {isUnpublished ? <View className="absolute right-1 top-1 h-1.5 w-1.5 rounded-full bg-accent" /> : null}
             </Pressable>
         </View>

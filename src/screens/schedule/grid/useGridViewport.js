@@ -1,17 +1,18 @@
 import { clamp } from 'es-toolkit/math';
 import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useFontScale } from '../../../theme/fontScale';
 
 const LINE_HEIGHT = 50;
 const LABEL_WIDTH = 72;
 const MIN_COLUMN_WIDTH = 96;
+const FULL_NAME_COLUMN_WIDTH = 170;
 /** The rendered range moves in steps of this many lines, and extends one step beyond the viewport on each side. */
 const WINDOW_STEP_LINE_COUNT = 4;
 
 /** The geometry and scroll state of a grid of equal lines, of which only those near the viewport are rendered. */
 export const useGridViewport = (lineCount, columnCount) => {
-    const textScale = clamp(useWindowDimensions().fontScale, 1, 2);
+    const textScale = useFontScale();
     const [size, setSize] = useState(null);
     const [windowStep, setWindowStep] = useState(0);
     const verticalRef = useRef(null);
@@ -39,6 +40,7 @@ export const useGridViewport = (lineCount, columnCount) => {
         lineHeight,
         labelWidth,
         columnWidth,
+        hasWideColumns: columnWidth > FULL_NAME_COLUMN_WIDTH * textScale,
         firstLineIndex: Math.max(0, (windowStep - 1) * WINDOW_STEP_LINE_COUNT),
         endLineIndex: (windowStep + 2) * WINDOW_STEP_LINE_COUNT + Math.ceil(height / lineHeight),
         verticalRef,

@@ -50,7 +50,7 @@ const DraggablePerson = ({
                     aria-checked={isSelected}
                     onPressIn={() => (wasDraggedRef.current = false)}
                     onPress={() => !wasDraggedRef.current && onPress(employee.id)}
-                    className={`active:opacity-60 ${isSelected ? 'bg-accent-soft' : ''} ${className}`}
+                    className={`active:bg-accent-soft ${isSelected ? 'bg-accent-soft' : ''} ${className}`}
                 >
                     {children}
                 </Pressable>

@@ -24,7 +24,7 @@ const SidebarPerson = memo(({ weekMinutes, ...personProps }) => {
     return (
         <DraggablePerson label={`${name}, ${hoursText}`} className="w-full" {...personProps}>
             <ListItem
-                leading={<InitialsAvatar name={name} photoUrl={employee.photoUrl} />}
+                leading={<InitialsAvatar isOptional name={name} photoUrl={employee.photoUrl} />}
                 title={name}
                 subtitle={joinDetails(employee.roles[0], hoursText)}
                 trailing={isEnabled ? <AppIcon name="menu" size={16} tone="tertiary" /> : null}

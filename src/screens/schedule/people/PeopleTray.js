@@ -21,10 +21,11 @@ const TrayPerson = memo(({ weekMinutes, ...personProps }) => {
             {...personProps}
         >
             <InitialsAvatar name={name} photoUrl={employee.photoUrl} />
-            <AppText variant="caption" tone="primary" numberOfLines={1} className="max-w-full pt-0.5">
+            <AppText isInBar variant="caption" tone="primary" numberOfLines={1} className="max-w-full pt-0.5">
                 {employee.firstName}
             </AppText>
             <AppText
+                isInBar
                 variant="caption"
                 tone={weekMinutes > employee.weeklyHours * 60 ? 'warning' : 'secondary'}
                 className="text-center"
@@ -48,7 +49,7 @@ const PeopleTray = (props) => {
     return (
         <View className="gap-1 border-t border-border bg-surface pb-1 pt-2">
             {props.editor.isEditable ? (
-                <AppText variant="label" className="px-4">
+                <AppText isInBar variant="label" className="px-4">
                     {t(getHintKey(props))}
                 </AppText>
             ) : null}
