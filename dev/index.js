@@ -2,10 +2,12 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 import App from '../src/App';
+import { emulateFontScale } from './preview/fontScale';
 import { getOrigin, getPorts } from './settings';
 import { backButton } from './standIns/backButton';
 import { biometrics } from './standIns/biometrics';
 import DatePicker from './standIns/DatePicker';
+import { getDeviceState } from './standIns/deviceState';
 import { connectToEmulators } from './standIns/emulators';
 import { fileServices } from './standIns/files';
 import { keychain } from './standIns/keychain';
@@ -30,6 +32,11 @@ const services = {
     MapView: new URLSearchParams(location.search).has('noMapToken') ? null : MapView,
     ...fileServices,
 };
+
+const fontScale = Number(getDeviceState('fontScale'));
+if (fontScale !== 1) {
+    emulateFontScale(fontScale);
+}
 
 AppRegistry.registerComponent('Smena', () => () => <App services={services} />);
 AppRegistry.runApplication('Smena', { rootTag: document.getElementById('root') });

@@ -11,7 +11,7 @@ const cacheInProduction = (build) => (isDevelopment ? build : once(build));
 
 const buildStylesheet = cacheInProduction(async () => {
     const result = await postcss([tailwindcss]).process(await readFile('global.css', 'utf8'), { from: 'global.css' });
-    return result.css;
+    return result.css.replace(/(font-size|line-height): (\d+px)/g, '$1: calc($2 * var(--font-scale, 1))');
 });
 
 const buildBundle = cacheInProduction(async ({ localAddress, localPort }) => {

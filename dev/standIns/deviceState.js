@@ -6,6 +6,8 @@ const DEFAULT_STATE = {
     cameraPermission: 'granted',
     /** `granted` or `denied` */
     notificationPermission: 'granted',
+    /** The system text size, as a factor. */
+    fontScale: '1',
 };
 
 export const getDeviceState = (name) => localStorage.getItem(`device/${name}`) ?? DEFAULT_STATE[name];

@@ -1,6 +1,7 @@
 // Runs index.js with the real adapters and compiled styles. The tests share one app, and run in order.
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { kebabCase } from 'es-toolkit/string';
 import {
     BackHandler,
     DeviceEventEmitter,
@@ -11,6 +12,7 @@ import {
 } from 'react-native';
 import { TEST_LOGINS } from '../../dev/logins';
 import { flushUpdates, launchApp, loadRootComponent } from '../support/app/launchApp';
+import { readScriptOutput } from '../support/app/readScriptOutput';
 import { listRecords } from '../support/app/sampleListeners';
 
 jest.mock('../../src/services/listener.service', () => require('../support/app/sampleListeners'));
@@ -151,6 +153,12 @@ describe.each(Object.entries(WINDOW_SIZES))('on a %s', (_device, size) => {
             expectNativeRendering();
         }
     });
+});
+
+test('the screenshots include a stop named after each route, and no name twice', () => {
+    const stopNames = readScriptOutput('printStopNames.js');
+    expect(stopNames).toEqual(expect.arrayContaining(ROUTES.map(kebabCase)));
+    expect([...new Set(stopNames)]).toEqual(stopNames);
 });
 
 test('a screen that throws offers Back and Retry, which opens it again', async () => {

@@ -65,6 +65,12 @@
                     <option value="granted">Granted</option>
                     <option value="denied">Denied</option>
                 </select>
+                <label for="fontScale">Text size (reload the app)</label>
+                <select id="fontScale" data-device-state>
+                    <option value="1">100%</option>
+                    <option value="1.5">150%</option>
+                    <option value="2">200%</option>
+                </select>
                 <label for="cameraPermission">Camera permission</label>
                 <select id="cameraPermission" data-device-state>
                     <option value="granted">Granted</option>

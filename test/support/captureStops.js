@@ -1,0 +1,299 @@
+// The tour with the sheets and states that only the screenshots visit. They leave the server's data as it was.
+import { range } from 'es-toolkit/math';
+import { db } from './backend.js';
+import { dragOver, enterPin, setOffline } from './browser.js';
+import { denyCamera } from './filesPage.js';
+import { interceptCommand } from './schedulePage.js';
+import { defineMenuItem, defineStop, RECORD_ROW, SLOT, TOUR_STOPS } from './tourStops.js';
+
+const temporaryRecords = [];
+
+const selectTab = (name) => ({ role: 'tab', name });
+const selectOption = (name) => ({ role: 'radio', name });
+const fillField = (name, text) => (driver) => driver.findControls({ role: 'textbox', name }).fill(text);
+const searchFor = (text) => (driver) => driver.page.getByRole('searchbox').fill(text);
+const scrollTo = (step) => (driver) =>
+    driver.findControls(step).evaluateAll(([element]) => element?.scrollIntoView({ block: 'center' }));
+const runOnPage =
+    (action, ...parameters) =>
+    ({ page }) =>
+        action(page, ...parameters);
+const exitByDiscarding = (exitKey) => ({ exitSteps: [exitKey, 'common.discard.confirm'] });
+
+/** Adds `copyCount` temporary copies of the records that `query` finds, with `fields` changed. */
+const copyRecords =
+    (query, fields, copyCount = 1) =>
+    async () => {
+        const { docs } = await query.get();
+        for (const index of range(copyCount)) {
+            const source = docs[index % docs.length];
+            temporaryRecords.push(await source.ref.parent.add({ ...source.data(), ...fields }));
+        }
+    };
+
+/** @type {() => Promise<*>} */
+export const deleteTemporaryRecords = () =>
+    Promise.all(temporaryRecords.splice(0).map((reference) => reference.delete()));
+
+// The copies belong to no location, so the per-minute job leaves them alone.
+const addLateArrivals = copyRecords(
+    db.collection('lateness'),
+    { locationId: 'none', status: 'present', isCurrent: true },
+    7,
+);
+
+const addFormerEmployeeShift = copyRecords(
+    db
+        .collection('shifts')
+        .where('isPublished', '==', true)
+        .where('locationId', '==', 'vracar')
+        .orderBy('start', 'desc')
+        .limit(1),
+    { employeeId: 'dorcol-former' },
+);
+
+const DOWNLOAD_URL = '**/downloadMedia';
+const blockDownloads = ({ page }) => page.route(DOWNLOAD_URL, (route) => route.abort());
+const allowDownloads = ({ page }) => page.unroute(DOWNLOAD_URL);
+
+const startDrag = ({ page, findControls }) =>
+    dragOver(page, findControls({ role: 'checkbox', name: /^Đorđe/ }), findControls(SLOT).first());
+const cancelDrag = ({ page }) => page.mouse.move(0, 0, { steps: 2 }).then(() => page.mouse.up());
+
+const blockScheduleSaves = ({ page }) => interceptCommand(page, 'saveSchedule', (route) => route.abort());
+
+const refuseHandoverPhotos = async ({ page }) => {
+    const error = { status: 'INVALID_ARGUMENT', message: 'refused', details: { reason: 'unsupported_file_type' } };
+    await interceptCommand(page, 'issueEquipment', (route) =>
+        route.fulfill({ json: { result: { handoverId: 'screenshot' } } }),
+    );
+    await page.route('**/uploadMedia', (route) => route.fulfill({ status: 400, json: { error } }));
+};
+
+const waitForToast = ({ page }) => page.getByRole('alert').hover();
+const waitForToastToClose = ({ page }) => page.getByRole('alert').waitFor({ state: 'hidden' });
+
+const TAKE_PHOTO = ['media.takePhoto', 'media.camera.shutter', 'common.done'];
+
+/** These follow the children that the parent has in the tour. A stop that leaves edits on the device comes last. */
+const STOPS_BY_PARENT = {
+    cover: [defineStop('cover-assign', 'requests.assignTo'), defineStop('cover-make-open', 'requests.cover.makeOpen')],
+    settings: [
+        defineStop('sign-out', 'access.signOut'),
+        defineStop('pin-prompt', 'access.changePin', [defineStop('pin-change', runOnPage(enterPin))], {
+            exitSteps: ['common.cancel'],
+        }),
+    ],
+    map: [defineStop('location-list', selectTab('map.list'), [], { isPhoneOnly: true })],
+    slot: [defineStop('edit-shift', 'schedule.slot.edit')],
+    'shift-form': [
+        defineStop(
+            'shift-form-errors',
+            [fillField('schedule.form.start', '99'), ({ page }) => page.getByRole('button').last().click()],
+            [defineStop('discard-changes', 'common.close')],
+            exitByDiscarding('common.close'),
+        ),
+    ],
+    'next-week': [
+        defineStop('week-menu', 'common.moreActions'),
+        defineMenuItem('clear-week', 'schedule.clearWeek'),
+        defineMenuItem('week-activity', 'activity.title'),
+        defineStop('location-picker', /^Dorćol$/),
+        defineStop('week-picker', /^\d+\D.*–|^\d+–/),
+        defineStop('edit-row', 'schedule.editRow'),
+        defineStop('publish', 'schedule.publish.action'),
+        defineStop('drag', startDrag, [], { exitSteps: [cancelDrag] }),
+        defineStop('selected-person', { role: 'checkbox', name: /^Ana Jović/ }),
+        defineStop(
+            'day-view',
+            [
+                { name: 'schedule.view', isOptional: true },
+                { ...selectTab('schedule.views.day'), isOptional: true },
+            ],
+            [],
+            { isPhoneOnly: true },
+        ),
+        defineStop('empty-week', 'schedule.nextWeek', [defineStop('suggest-empty-week', 'suggestions.action')]),
+    ],
+    'manual-entry': [defineStop('manual-entry-errors', 'common.save')],
+    'employee-profile': [
+        defineStop('profile-menu', 'common.moreActions'),
+        defineMenuItem('change-manager', 'team.managerId.change', [
+            defineStop('confirm-manager', selectOption(/^Jelena/)),
+        ]),
+    ],
+    team: [
+        defineStop('unit-filter', 'team.unit'),
+        defineStop('no-results', searchFor('zzz')),
+        defineStop(
+            'timesheet-gaps',
+            [searchFor('Luka'), /^Luka Petrović/, selectTab('timesheets.title')],
+            [defineStop('close-entry', /–\W?…/), defineStop('delete-entry', /Forgot phone/)],
+        ),
+        defineStop(
+            'empty-documents',
+            [searchFor('Marko Ilić'), /^Marko Ilić/, selectTab('documents.title')],
+            [defineStop('empty-equipment', selectTab('equipment.title'))],
+        ),
+        defineStop(
+            'former-employee',
+            [searchFor(''), { role: 'checkbox', name: 'team.formerEmployees' }, /^Pavle Antić/],
+            [
+                defineStop('empty-timesheet', selectTab('timesheets.title')),
+                defineStop('empty-contracts', selectTab('documents.contracts.title')),
+                defineStop('empty-leave', selectTab('leave.title')),
+                defineStop('empty-bonuses', selectTab('bonuses.title')),
+                defineStop(
+                    'offboarding',
+                    [addFormerEmployeeShift, ({ findControls }) => findControls('team.offboarding.open').waitFor()],
+                    [defineStop('open-remaining-shifts', 'team.offboarding.open')],
+                    { exitSteps: [deleteTemporaryRecords] },
+                ),
+            ],
+        ),
+    ],
+    'leave-request': [defineStop('leave-comment', scrollTo({ role: 'textbox', name: 'leave.comment' }))],
+    'leave-form': [
+        defineStop('leave-type', 'leave.form.type'),
+        defineStop('date-picker', 'leave.form.start'),
+        defineStop('leave-form-errors', 'requests.submit'),
+    ],
+    'absence-calendar': [defineStop('absence-unit', 'team.allUnits')],
+    'leave-history': [defineStop('approved-leave', /^Vuk Ristić/, [defineStop('cancel-leave', 'leave.cancel.action')])],
+    leave: [
+        defineStop(
+            'over-balance',
+            [selectTab('leave.tabs.pending'), /^Ana Jović/],
+            [defineStop('confirm-over-balance', 'requests.approve')],
+        ),
+    ],
+    'open-shift': [
+        defineStop('assign-applicant', 'requests.assignTo'),
+        defineStop('close-applications', 'requests.open.close'),
+    ],
+    'bonus-form': [
+        defineStop('currency-picker', 'bonuses.form.currency'),
+        defineStop('bonus-form-errors', 'requests.submit'),
+    ],
+    'approved-bonuses': [defineStop('approved-bonus', /^Luka Petrović/)],
+    bonuses: [
+        defineStop('bonus', [selectTab('requests.status.pending'), 'bonuses.details']),
+        defineStop(
+            'bonus-selection',
+            [selectTab('requests.status.pending'), 'bonuses.selectAll'],
+            [defineStop('reject-bonuses', 'requests.reject')],
+        ),
+    ],
+    document: [defineStop('document-status', 'documents.changeStatus')],
+    'generate-document': [
+        defineStop('template-picker', 'documents.generate.template'),
+        defineStop(
+            'template-fields',
+            ['common.employee', selectOption(/^Ana Jović/), 'documents.generate.template', selectOption(/^Confirm/)],
+            [],
+            exitByDiscarding('common.back'),
+        ),
+    ],
+    documents: [
+        defineStop('signed-document', /^Uniform receipt Luka/, [
+            defineStop('file-error', [blockDownloads, 'documents.files.original'], [], { exitSteps: [allowDownloads] }),
+            defineStop('signed-original', 'documents.original.replace', [
+                defineStop('camera', 'media.takePhoto'),
+                defineStop(
+                    'original-pages',
+                    TAKE_PHOTO,
+                    [
+                        defineStop('remove-page', 'media.remove'),
+                        defineStop('replace-original', 'documents.original.upload'),
+                    ],
+                    exitByDiscarding('common.back'),
+                ),
+            ]),
+        ]),
+    ],
+    'equipment-item': [defineStop('photo-viewer', 'equipment.photos.photo')],
+    'issue-equipment': [
+        defineStop(
+            'already-issued',
+            fillField('equipment.serial', 'POS-77310'),
+            [defineStop('unknown-serial', fillField('equipment.serial', 'XY-1'))],
+            exitByDiscarding('common.back'),
+        ),
+    ],
+    equipment: [
+        defineStop('serial-scanner', 'equipment.scan.title'),
+        defineStop('available-item', /^Card terminal POS-77342/, [
+            defineStop('retire-item', 'equipment.retire.action'),
+            defineStop(
+                'handover-photos',
+                ['equipment.issue.thisItem', 'common.employee', selectOption(/^Ana Jović/), ...TAKE_PHOTO],
+                [
+                    defineStop('cancel-handover', 'common.cancel'),
+                    defineStop(
+                        'toast',
+                        [refuseHandoverPhotos, 'equipment.issue.confirm', waitForToast],
+                        [
+                            defineStop(
+                                'photo-queue',
+                                [
+                                    'common.back',
+                                    { name: 'common.back', isOptional: true },
+                                    waitForToastToClose,
+                                    'equipment.photos.notUploaded_one',
+                                ],
+                                [defineStop('delete-photo', 'common.delete')],
+                                { exitSteps: ['common.back'] },
+                            ),
+                        ],
+                    ),
+                ],
+            ),
+        ]),
+    ],
+    home: [
+        defineStop('more', 'home.more', [], { isPhoneOnly: true }),
+        defineStop('late-arrivals', [addLateArrivals, 'home.seeAllLate'], [], { exitSteps: [deleteTemporaryRecords] }),
+        defineStop('home-locations', scrollTo(/^Dorćol/)),
+        defineStop('camera-denied', [
+            runOnPage(denyCamera),
+            { name: 'home.more', isOptional: true },
+            'documents.title',
+            'documents.scan.title',
+        ]),
+        defineStop(
+            'unpublished-changes',
+            ['schedule.title', SLOT, 'schedule.slot.delete'],
+            [defineStop('publish-changes', 'schedule.publish.changesAction')],
+        ),
+        defineStop(
+            'suggestions',
+            [blockScheduleSaves, 'schedule.title', 'schedule.nextWeek', 'suggestions.action'],
+            [defineStop('suggestion-reasons', ({ page }) => page.locator('button.border-purple').first().click())],
+        ),
+        defineStop('copy-report', [
+            blockScheduleSaves,
+            'schedule.title',
+            'schedule.nextWeek',
+            'schedule.nextWeek',
+            'schedule.copy.title',
+            'schedule.previousWeek',
+            'schedule.copy.action',
+        ]),
+        defineStop(
+            'offline',
+            [runOnPage(setOffline, true), scrollTo('schedule.title')],
+            [
+                defineStop('offline-leave-request', ['leave.title', RECORD_ROW]),
+                defineStop('not-cached', ['schedule.title', ...Array(6).fill('schedule.previousWeek')]),
+            ],
+            { exitSteps: [runOnPage(setOffline, false)] },
+        ),
+    ],
+};
+
+const extendStop = (stop) => ({
+    ...stop,
+    children: [...stop.children.map(extendStop), ...(STOPS_BY_PARENT[stop.name] ?? [])],
+});
+
+export const CAPTURE_STOPS = extendStop({ name: 'home', children: TOUR_STOPS }).children;
