@@ -98,7 +98,7 @@ export const PEOPLE_FLOWS = {
         texts: { 'Clock-out': '15:30', Reason: 'Forgot phone' },
         // The shift's times must not replace the restored ones once it has loaded.
         expectFilled: async (page) => {
-            await expect(page.getByText('Scheduled 06:00–14:00')).toBeVisible();
+            await expect(page.getByText('Scheduled 06:00–\u206014:00')).toBeVisible();
             await expect(getButton(page, 'Location: Vračar')).toBeVisible();
         },
     },
