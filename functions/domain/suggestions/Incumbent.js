@@ -1,46 +1,21 @@
-import { countMinutes, getLoadPenalty } from './model.js';
+import { sumBy } from 'es-toolkit/math';
+import { listComponents } from './components.js';
+import { getRosterPenalty, listGroups, subtractRoster } from './model.js';
 
 /** Exceeds any difference in penalty, so that filling a slot always comes first. */
 const FILLED_SLOT_VALUE = 1e9;
-const NO_GROUP = -1;
 
-const getRosterCost = (employee, roster) =>
-    roster.reduce(
-        (sum, option) => sum + employee.affinityCosts[option] - FILLED_SLOT_VALUE,
-        getLoadPenalty(countMinutes(employee, roster), employee.targetMinutes),
-    );
+const getRosterCost = (employee, roster) => getRosterPenalty(employee, roster) - FILLED_SLOT_VALUE * roster.length;
 
 /** The best feasible solution so far. */
 export class Incumbent {
+    improvementCount = 0;
+
     /** @param {ReturnType<import('./model.js').compileModel>} model */
     constructor({ groups, employees }) {
         this.groups = groups;
         this.employees = employees;
         this.rosters = employees.map(() => []);
-        this.parents = new Int32Array(groups.length);
-    }
-
-    findRoot(group) {
-        const { parents } = this;
-        let root = group;
-        while (parents[root] !== root) {
-            parents[root] = parents[parents[root]];
-            root = parents[root];
-        }
-        return root;
-    }
-
-    /** Unites `root` with each group that is in `roster` and not in `otherRoster`, and returns the resulting root. */
-    uniteDifference(root, { groupIndexes }, roster, otherRoster) {
-        let unitedRoot = root;
-        for (const option of roster) {
-            if (!otherRoster.includes(option)) {
-                const groupRoot = this.findRoot(groupIndexes[option]);
-                unitedRoot = unitedRoot === NO_GROUP ? groupRoot : unitedRoot;
-                this.parents[groupRoot] = unitedRoot;
-            }
-        }
-        return unitedRoot;
     }
 
     /**
@@ -50,41 +25,27 @@ export class Incumbent {
      * @type {(otherRosters: number[][]) => boolean} Whether the solution improved.
      */
     mergeRosters(otherRosters) {
-        const differences = [];
-        this.parents.forEach((_, group) => (this.parents[group] = group));
-        this.employees.forEach((employee, index) => {
-            const ownRoster = this.rosters[index];
-            const roster = otherRosters[index];
-            const root = this.uniteDifference(
-                this.uniteDifference(NO_GROUP, employee, roster, ownRoster),
-                employee,
-                ownRoster,
-                roster,
-            );
-            if (root !== NO_GROUP) {
-                differences.push({
-                    index,
-                    roster,
-                    root,
-                    costChange: getRosterCost(employee, roster) - getRosterCost(employee, ownRoster),
-                });
-            }
-        });
-        const costChanges = new Float64Array(this.groups.length);
-        differences.forEach(({ root, costChange }) => (costChanges[this.findRoot(root)] += costChange));
-        differences
-            .filter(({ root }) => costChanges[this.findRoot(root)] <= 0)
-            .forEach(({ index, roster }) => (this.rosters[index] = roster));
-        return costChanges.some((costChange) => costChange < 0);
-    }
-
-    /** The unfilled slot count of each group. */
-    get shortages() {
-        const shortages = Int32Array.from(this.groups, ({ slotIds }) => slotIds.length);
-        this.employees.forEach(({ groupIndexes }, index) =>
-            this.rosters[index].forEach((option) => (shortages[groupIndexes[option]] -= 1)),
+        const { employees, rosters } = this;
+        const changedGroups = employees.map((employee, index) =>
+            rosters[index] === otherRosters[index]
+                ? []
+                : listGroups(employee, [
+                      ...subtractRoster(rosters[index], otherRosters[index]),
+                      ...subtractRoster(otherRosters[index], rosters[index]),
+                  ]),
         );
-        return shortages;
+        const getCostChange = (index) =>
+            getRosterCost(employees[index], otherRosters[index]) - getRosterCost(employees[index], rosters[index]);
+        let isImproved = false;
+        for (const employeeIndexes of listComponents(changedGroups, this.groups.length)) {
+            const costChange = sumBy(employeeIndexes, getCostChange);
+            if (costChange <= 0) {
+                employeeIndexes.forEach((index) => (rosters[index] = otherRosters[index]));
+            }
+            isImproved ||= costChange < 0;
+        }
+        this.improvementCount += Number(isImproved);
+        return isImproved;
     }
 
     /** @type {() => {slotId: string, employeeId: string}[]} */

@@ -3,23 +3,15 @@ import { RosterOptimizer } from './RosterOptimizer.js';
 
 /** Above the penalty of any one assignment. A group that reaches this price stays short of people. */
 const MAX_PRICE = 6000;
-const INITIAL_MULTIPLIER = 100;
 const MULTIPLIER_STEP = 0.3;
-const [INITIAL_WEIGHT, MAX_WEIGHT] = [2000, 3000];
+const MAX_WEIGHT = 3000;
 const WEIGHT_GROWTH = 1.3;
 /** Random price changes, as a share of the weight, break ties between equal employees. */
 const PERTURBATION = 0.5;
 const TREND_SMOOTHING = 0.3;
 const PERSISTENT_TREND = 0.5;
-const [MIN_ROLE_STEP, MAX_ROLE_STEP] = [0.1, 30];
-const ROLE_STEP_GROWTH = 1.2;
-
-/** The Park-Miller generator, since `Math.random` takes no seed. */
-const createRandom = (seed) => {
-    const modulus = 2 ** 31 - 1;
-    let state = (Math.abs(seed) % (modulus - 1)) + 1;
-    return () => (state = (state * 48271) % modulus) / modulus;
-};
+const [ROLE_STEP_PER_SLOT, MAX_ROLE_STEP] = [0.1, 30];
+const ROLE_STEP_GROWTH = 1.5;
 
 /**
  * An augmented Lagrangian search. Each employee in turn picks their best roster at the current slot prices, whatever
@@ -28,20 +20,19 @@ const createRandom = (seed) => {
 export class PriceSearch {
     /**
      * @param {ReturnType<import('./model.js').compileModel>} model
-     * @param {{seed: number, minWeight: number}} settings
+     * @param {{prices: Float64Array, weight: number, getRandom: () => number}} start
      */
-    constructor({ groups, employees }, { seed, minWeight }) {
+    constructor({ groups, demands, employees }, { prices, weight, getRandom }) {
         const roles = [...new Set(groups.map(({ role }) => role))];
-        this.minWeight = minWeight;
-        this.getRandom = createRandom(seed);
+        this.getRandom = getRandom;
         this.optimizers = employees.map((employee) => new RosterOptimizer(employee));
         this.visitOrder = [...this.optimizers];
         /** Slots minus takers of each group; `trends` is a moving average of its sign. */
-        this.shortages = Int32Array.from(groups, ({ slotIds }) => slotIds.length);
+        this.shortages = demands.slice();
         this.trends = new Float64Array(groups.length);
-        this.multipliers = new Float64Array(groups.length).fill(INITIAL_MULTIPLIER);
+        this.multipliers = prices.slice();
         /** Of the quadratic penalty on a shortage. A high weight balances a group fast; a low one prices it finely. */
-        this.weights = new Float64Array(groups.length).fill(INITIAL_WEIGHT);
+        this.weights = new Float64Array(groups.length).fill(weight);
         this.perturbations = new Float64Array(groups.length);
         this.prices = new Float64Array(groups.length);
         this.roleIndexes = Int32Array.from(groups, ({ role }) => roles.indexOf(role));
@@ -53,11 +44,14 @@ export class PriceSearch {
         return this.optimizers.map(({ roster }) => roster);
     }
 
-    /** @param {number} weightDecay The factor for the weight of each group with no persistent imbalance. */
-    runIteration(weightDecay) {
+    /**
+     * @param {number} weightDecay The factor for the weight of each group with no persistent imbalance.
+     * @param {number} minWeight
+     */
+    runIteration(weightDecay, minWeight) {
         this.improveRosters();
         this.updateRoleSteps();
-        this.updateMultipliers(weightDecay);
+        this.updateMultipliers(weightDecay, minWeight);
     }
 
     updatePrice(group) {
@@ -90,7 +84,7 @@ export class PriceSearch {
         }
     }
 
-    /** A shortage that only moves between the groups of a role ends when all their prices rise together. */
+    /** An imbalance that only moves between the groups of a role ends when all their prices move together. */
     updateRoleSteps() {
         const roleShortages = new Int32Array(this.roleSteps.length);
         for (let group = 0; group < this.shortages.length; group += 1) {
@@ -98,12 +92,14 @@ export class PriceSearch {
                 roleShortages[this.roleIndexes[group]] += this.shortages[group];
             }
         }
-        this.roleSteps = this.roleSteps.map((step, role) =>
-            roleShortages[role] > 0 ? clamp(step * ROLE_STEP_GROWTH, MIN_ROLE_STEP, MAX_ROLE_STEP) : 0,
-        );
+        this.roleSteps = this.roleSteps.map((step, role) => {
+            const direction = Math.sign(roleShortages[role]);
+            const minStep = ROLE_STEP_PER_SLOT * Math.abs(roleShortages[role]);
+            return direction * clamp(direction * step * ROLE_STEP_GROWTH, minStep, MAX_ROLE_STEP);
+        });
     }
 
-    updateMultipliers(weightDecay) {
+    updateMultipliers(weightDecay, minWeight) {
         const { shortages, trends, multipliers, weights } = this;
         for (let group = 0; group < shortages.length; group += 1) {
             const direction = Math.sign(shortages[group]);
@@ -116,7 +112,7 @@ export class PriceSearch {
             const isPersistent = multipliers[group] < MAX_PRICE && trends[group] * direction > PERSISTENT_TREND;
             weights[group] = clamp(
                 weights[group] * (isPersistent ? WEIGHT_GROWTH : weightDecay),
-                this.minWeight,
+                minWeight,
                 MAX_WEIGHT,
             );
         }

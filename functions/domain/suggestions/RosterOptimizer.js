@@ -1,172 +1,195 @@
-import { getLoadPenalty } from './model.js';
+import { getLoadPenalty, getNetCost } from './model.js';
+import { RosterBound } from './RosterBound.js';
 
-const MAX_NODE_COUNT = 100;
-const MAX_ATTEMPT_COUNT = 2;
-const MIN_MINUTE_PRICE_STEP = 0.004;
 const MIN_IMPROVEMENT = 1e-6;
+/** A bound this far under the best cost prunes little, so it is tightened first, a few times at most. */
+const [MAX_BOUND_GAP, MAX_ATTEMPT_COUNT] = [150, 6];
+/** Many distinct shift lengths multiply the labels. These visit limits bound the time and memory of a call. */
+const [MAX_VISIT_COUNT, MAX_IMPROVEMENT_VISIT_COUNT] = [100_000, 15_000];
+/** Outweighs any price. A required option earns it, and a forbidden one costs it. */
+const FIXED_OPTION_COST = 1e8;
 
-/** The reachable weekly totals at which the load penalty changes slope. A linear bound is tight at one of them. */
-const listCornerMinutes = ({ durations, maxShiftCount, maxMinutes, targetMinutes }) => {
-    const distinctDurations = [...new Set(durations)];
-    const shiftCountsByTotal = new Map([[0, 0]]);
-    shiftCountsByTotal.forEach((shiftCount, total) => {
-        for (const duration of shiftCount < maxShiftCount ? distinctDurations : []) {
-            if (total + duration <= maxMinutes && !shiftCountsByTotal.has(total + duration)) {
-                shiftCountsByTotal.set(total + duration, shiftCount + 1);
-            }
-        }
-    });
-    const totals = new Float64Array(shiftCountsByTotal.keys()).sort();
-    const getSlope = (from, to) =>
-        (getLoadPenalty(to, targetMinutes) - getLoadPenalty(from, targetMinutes)) / (to - from);
-    return totals.filter(
-        (total, index) =>
-            index === 0 ||
-            index === totals.length - 1 ||
-            getSlope(totals[index - 1], total) !== getSlope(total, totals[index + 1]),
-    );
+/**
+ * @typedef {object} Label A partial roster.
+ * @property {?Label} parent The same roster without its last shift, `option`.
+ * @property {number} option
+ * @property {number} minutes
+ * @property {number} freeShiftCount
+ * @property {number} relaxedCost
+ * @property {?Label} nextPending Links the labels whose rest ends before the same option.
+ */
+
+/** Maps a hash of `minutes` and `freeShiftCount` to an index of the active labels. Readers verify the entry. */
+const activeIndexes = new Int32Array(2 ** 15);
+
+const hashState = ({ minutes, freeShiftCount }) => (minutes * 8 + freeShiftCount) % activeIndexes.length;
+
+/** Adds `label` to `activeLabels`, of which only the cheapest with equal minutes and shift count stays. */
+const activateLabel = (activeLabels, label) => {
+    const index = activeIndexes[hashState(label)];
+    const other = index < activeLabels.length ? activeLabels[index] : null;
+    if (other?.minutes !== label.minutes || other.freeShiftCount !== label.freeShiftCount) {
+        activeIndexes[hashState(label)] = activeLabels.push(label) - 1;
+    } else if (label.relaxedCost < other.relaxedCost) {
+        activeLabels[index] = label;
+    }
+};
+
+const deactivateLabel = (activeLabels, index) => {
+    activeLabels[index] = activeLabels[activeLabels.length - 1];
+    activeIndexes[hashState(activeLabels.pop())] = index;
+};
+
+const buildRoster = (lastLabel) => {
+    const roster = [];
+    for (let label = lastLabel; label.parent !== null; label = label.parent) {
+        roster.push(label.option);
+    }
+    return roster.reverse();
 };
 
 /**
- * Finds one employee's cheapest roster at given slot prices, by branch and bound. The bound replaces the load
- * penalty and `maxMinutes` by a price per minute, which leaves a shortest path through the options.
+ * Finds one employee's cheapest roster at given slot prices, by dynamic programming over partial rosters.
  */
 export class RosterOptimizer {
     /** Chosen options in order of start. It is replaced, never mutated, and always meets every hard constraint. */
     roster = [];
-    minutePrice = 0;
-    minutePriceStep = 0.1;
+    /** @type {?Label} */
+    bestLabel = null;
     bestCost = Infinity;
-    loadBound = -Infinity;
-    remainingNodeCount = 0;
+    /** What the required options earn. */
+    costOffset = 0;
+    /** Whether a call has reached its visit limit, and so may have missed the cheapest roster. */
+    isTruncated = false;
 
     /** @param {import('./model.js').EmployeeModel} employee */
     constructor(employee) {
-        const optionCount = employee.groupIndexes.length;
         this.employee = employee;
-        this.cornerMinutes = listCornerMinutes(employee);
-        this.relaxedCosts = new Float64Array(optionCount);
-        /** Row `shiftCount`, column `option`: the least relaxed cost of at most that many shifts from that option on. */
-        this.suffixBounds = new Float64Array((optionCount + 1) * (employee.maxShiftCount + 1));
-        this.path = new Array(employee.maxShiftCount).fill(0);
+        this.bound = new RosterBound(employee);
+        this.optionCosts = new Float64Array(employee.affinityCosts);
+        this.pendingLabels = new Array(employee.durations.length).fill(null);
     }
 
     /** @param {Float64Array} prices What taking a slot of each group earns. */
     improveRoster(prices) {
-        const { groupIndexes, affinityCosts, durations, targetMinutes, maxShiftCount } = this.employee;
-        let cost = 0;
-        let minutes = 0;
-        for (const option of this.roster) {
-            cost += affinityCosts[option] - prices[groupIndexes[option]];
-            minutes += durations[option];
-        }
-        this.bestCost = cost + getLoadPenalty(minutes, targetMinutes) - MIN_IMPROVEMENT;
-        this.remainingNodeCount = 0;
-        for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && this.remainingNodeCount <= 0; attempt += 1) {
-            const preferredMinutes = this.computeLoadBound();
-            if (this.computeSuffixBounds(prices) + this.loadBound >= this.bestCost) {
+        const costLimit = getNetCost(this.employee, this.roster, prices) - MIN_IMPROVEMENT;
+        this.findCheaperRoster(prices, costLimit, MAX_IMPROVEMENT_VISIT_COUNT);
+    }
+
+    /** Makes `findCheaperRoster` take `option`, or avoid it, until `releaseOption`. */
+    fixOption(option, isRequired) {
+        this.optionCosts[option] += isRequired ? -FIXED_OPTION_COST : FIXED_OPTION_COST;
+        this.costOffset += isRequired ? FIXED_OPTION_COST : 0;
+    }
+
+    releaseOption(option) {
+        this.costOffset -= this.optionCosts[option] < 0 ? FIXED_OPTION_COST : 0;
+        this.optionCosts[option] = this.employee.affinityCosts[option];
+    }
+
+    /**
+     * Sets `roster` to the cheapest roster and `bestCost` to its net cost, if that is under `costLimit`.
+     *
+     * @type {(prices: Float64Array, costLimit: number, maxVisitCount?: number) => boolean} Whether it is.
+     */
+    findCheaperRoster(prices, costLimit, maxVisitCount = MAX_VISIT_COUNT) {
+        this.bestCost = costLimit - this.costOffset;
+        this.bestLabel = null;
+        this.searchLabels(prices, maxVisitCount);
+        this.bestCost += this.costOffset;
+        this.roster = this.bestLabel === null ? this.roster : buildRoster(this.bestLabel);
+        return this.bestLabel !== null;
+    }
+
+    searchLabels(prices, maxVisitCount) {
+        const emptyLabel = this.createLabel(null, 0, 0, this.employee.maxShiftCount, 0);
+        for (let attempt = 1, isLastAttempt = false; !isLastAttempt; attempt += 1) {
+            const lowerBound = this.bound.computeBound(this.optionCosts, prices);
+            if (lowerBound >= this.bestCost) {
                 return;
             }
-            this.remainingNodeCount = MAX_NODE_COUNT;
-            this.extendPath(0, maxShiftCount, 0, 0);
-            this.adjustMinutePrice(Math.sign(this.getRelaxedMinutes() - preferredMinutes));
+            const pathMinutes = this.followShortestPath(emptyLabel).minutes;
+            isLastAttempt = this.bestCost - lowerBound < MAX_BOUND_GAP || attempt === MAX_ATTEMPT_COUNT;
+            if (isLastAttempt && lowerBound < this.bestCost) {
+                this.enumerateLabels(emptyLabel, maxVisitCount);
+            }
+            this.bound.adjustMinutePrice(pathMinutes);
         }
     }
 
-    /** Sets `loadBound` and returns the total that attains it. */
-    computeLoadBound() {
-        const { cornerMinutes, minutePrice, employee } = this;
-        let preferredMinutes = 0;
-        this.loadBound = Infinity;
-        for (let index = 0; index < cornerMinutes.length; index += 1) {
-            const bound =
-                getLoadPenalty(cornerMinutes[index], employee.targetMinutes) - minutePrice * cornerMinutes[index];
-            if (bound < this.loadBound) {
-                this.loadBound = bound;
-                preferredMinutes = cornerMinutes[index];
-            }
+    /** Returns a new label, which becomes `bestLabel` if it is feasible and costs less than `bestCost`. */
+    createLabel(parent, option, minutes, freeShiftCount, relaxedCost) {
+        const label = { parent, option, minutes, freeShiftCount, relaxedCost, nextPending: null };
+        const cost =
+            relaxedCost - this.bound.minutePrice * minutes + getLoadPenalty(minutes, this.employee.targetMinutes);
+        if (cost < this.bestCost && minutes <= this.employee.maxMinutes) {
+            this.bestCost = cost - MIN_IMPROVEMENT;
+            this.bestLabel = label;
         }
-        return preferredMinutes;
+        return label;
     }
 
-    /** Fills `suffixBounds` and returns the bound of the whole week. */
-    computeSuffixBounds(prices) {
-        const { relaxedCosts, suffixBounds, minutePrice } = this;
-        const { groupIndexes, affinityCosts, durations, nextOptions, maxShiftCount } = this.employee;
-        const optionCount = relaxedCosts.length;
-        for (let option = 0; option < optionCount; option += 1) {
-            relaxedCosts[option] =
-                affinityCosts[option] - prices[groupIndexes[option]] + minutePrice * durations[option];
-        }
-        let bound = 0;
-        for (let shiftCount = 1; shiftCount <= maxShiftCount; shiftCount += 1) {
-            const row = shiftCount * (optionCount + 1);
-            const previousRow = row - optionCount - 1;
-            bound = 0;
-            for (let option = optionCount - 1; option >= 0; option -= 1) {
-                const cost = relaxedCosts[option] + suffixBounds[previousRow + nextOptions[option]];
-                bound = cost < bound ? cost : bound;
-                suffixBounds[row + option] = bound;
-            }
-        }
-        return bound;
+    extendLabel(label, option) {
+        const minutes = label.minutes + this.employee.durations[option];
+        const relaxedCost = label.relaxedCost + this.bound.relaxedCosts[option];
+        return this.createLabel(label, option, minutes, label.freeShiftCount - 1, relaxedCost);
     }
 
-    extendPath(firstOption, freeShiftCount, pathMinutes, pathCost) {
-        const { relaxedCosts, suffixBounds } = this;
-        const { durations, nextOptions, targetMinutes, maxMinutes, maxShiftCount } = this.employee;
-        const optionCount = relaxedCosts.length;
-        const row = freeShiftCount * (optionCount + 1);
-        const depth = maxShiftCount - freeShiftCount;
-        this.remainingNodeCount -= 1;
-        for (let option = firstOption; option < optionCount && this.remainingNodeCount > 0; option += 1) {
-            const costLimit = this.bestCost - this.loadBound - pathCost;
-            if (suffixBounds[row + option] >= costLimit) {
-                return;
-            }
-            const minutes = pathMinutes + durations[option];
+    /** Returns the label that attains the bound. It may exceed `maxMinutes`. */
+    followShortestPath(emptyLabel) {
+        const { nextOptions } = this.employee;
+        let label = emptyLabel;
+        for (let option = 0; label.freeShiftCount > 0 && option < nextOptions.length;) {
+            const { freeShiftCount } = label;
             if (
-                minutes > maxMinutes ||
-                relaxedCosts[option] + suffixBounds[row - optionCount - 1 + nextOptions[option]] >= costLimit
+                this.bound.getSuffixBound(option, freeShiftCount) <
+                this.bound.getSuffixBound(option + 1, freeShiftCount)
             ) {
-                continue;
-            }
-            const relaxedCost = pathCost + relaxedCosts[option];
-            const cost = relaxedCost - this.minutePrice * minutes + getLoadPenalty(minutes, targetMinutes);
-            this.path[depth] = option;
-            if (cost < this.bestCost) {
-                this.bestCost = cost - MIN_IMPROVEMENT;
-                this.roster = this.path.slice(0, depth + 1);
-            }
-            if (freeShiftCount > 1) {
-                this.extendPath(nextOptions[option], freeShiftCount - 1, minutes, relaxedCost);
-            }
-        }
-    }
-
-    /** The length of the roster that attains the bound. */
-    getRelaxedMinutes() {
-        const { durations, nextOptions, maxShiftCount } = this.employee;
-        const rowLength = durations.length + 1;
-        let minutes = 0;
-        for (let row = maxShiftCount * rowLength, option = 0; row > 0 && option < durations.length;) {
-            if (this.suffixBounds[row + option] < this.suffixBounds[row + option + 1]) {
-                minutes += durations[option];
+                label = this.extendLabel(label, option);
                 option = nextOptions[option];
-                row -= rowLength;
             } else {
                 option += 1;
             }
         }
-        return minutes;
+        return label;
     }
 
-    /** Tightens the next bound. The step grows while `direction` repeats and shrinks when it flips. */
-    adjustMinutePrice(direction) {
-        if (direction !== 0) {
-            const growth = direction === Math.sign(this.minutePriceStep) ? 1.6 : 0.5;
-            this.minutePriceStep = direction * Math.max(MIN_MINUTE_PRICE_STEP, Math.abs(this.minutePriceStep) * growth);
-            this.minutePrice += this.minutePriceStep;
+    /** Offers each option, in order of start, to the labels whose rest has ended and that can beat `bestCost`. */
+    enumerateLabels(emptyLabel, maxVisitCount) {
+        const { pendingLabels } = this;
+        const { relaxedCosts, suffixBounds, rowStarts, loadBound } = this.bound;
+        const { durations, nextOptions, maxMinutes } = this.employee;
+        const activeLabels = [emptyLabel];
+        for (let option = 0, visitCount = 0; option < durations.length; option += 1) {
+            for (let label = pendingLabels[option]; label !== null; label = label.nextPending) {
+                activateLabel(activeLabels, label);
+            }
+            pendingLabels[option] = null;
+            visitCount += activeLabels.length;
+            if (visitCount > maxVisitCount) {
+                this.isTruncated = true;
+                pendingLabels.fill(null);
+                return;
+            }
+            const nextOption = nextOptions[option];
+            const row = rowStarts[option];
+            const takeRow = rowStarts[nextOption];
+            for (let index = activeLabels.length - 1; index >= 0; index -= 1) {
+                const label = activeLabels[index];
+                const costLimit = this.bestCost - loadBound - label.relaxedCost;
+                if (suffixBounds[row + label.freeShiftCount] >= costLimit) {
+                    deactivateLabel(activeLabels, index);
+                } else if (
+                    relaxedCosts[option] + suffixBounds[takeRow + label.freeShiftCount - 1] < costLimit &&
+                    label.minutes + durations[option] <= maxMinutes
+                ) {
+                    const extended = this.extendLabel(label, option);
+                    if (extended.freeShiftCount > 0 && nextOption < durations.length) {
+                        extended.nextPending = pendingLabels[nextOption];
+                        pendingLabels[nextOption] = extended;
+                    }
+                }
+            }
         }
     }
 }

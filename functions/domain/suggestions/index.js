@@ -1,64 +1,63 @@
+import { minBy } from 'es-toolkit/array';
+import { Budget } from './Budget.js';
 import { ChainRepair } from './ChainRepair.js';
+import { listComponents } from './components.js';
+import { ExactSearch } from './exact/ExactSearch.js';
 import { Incumbent } from './Incumbent.js';
 import { compileModel } from './model.js';
-import { PriceSearch } from './PriceSearch.js';
+import { searchNeighbourhoods } from './neighbourhoods.js';
+import { restartPriceSearch, runInitialPriceSearch } from './priceSearchRuns.js';
+import { createRandom } from './random.js';
+import { RosterPool } from './RosterPool.js';
 
 const DEFAULT_TIME_LIMIT_MS = 950;
-const MAX_WEIGHT_DECAY = 0.98;
-/** A large week gets few iterations, so weights also fall by this natural logarithm over the whole budget. */
-const BUDGET_LOG_DECAY = 7;
-/** Repairs start once prices have settled: after this many iterations, or this share of the budget. */
-const SETTLING_ITERATION_COUNT = 150;
-const SETTLING_PROGRESS = 0.8;
-/** Iterations between two repairs, per pass that the last one made over the groups. It bounds their share of the time. */
-const ITERATIONS_PER_REPAIR_PASS = 8;
-/** A search has stalled after this many iterations without an improvement: a base, and more for each group. */
-const [STALL_BASE_COUNT, STALL_COUNT_PER_GROUP] = [200, 10];
-/** Successive searches price more or less finely. The run ends when each setting has stalled in a row. */
-const MIN_WEIGHTS = [12, 4, 30, 2, 80];
+/** A pivot takes time quadratic in the group count, so larger components are searched by neighbourhoods only. */
+const MAX_EXACT_GROUP_COUNT = 300;
+/** Relative shares of the budget. */
+const [COMPONENT_SHARE, NEIGHBOURHOOD_SHARE, RESTART_SHARE] = [6, 4.5, 2];
+/** The run has stalled after this many iterations without an improvement. */
+const STALL_ITERATIONS_PER_GROUP = 50;
 
-/** Progress runs from 0 to 1. A timed budget keeps `reservedMs` free for a last repair. */
-const createBudget = (timeLimitMs, maxIterationCount) => ({
-    startedAt: performance.now(),
-    iterationCount: 0,
-    reservedMs: 0,
-    get progress() {
-        return maxIterationCount
-            ? this.iterationCount / maxIterationCount
-            : (performance.now() - this.startedAt + this.reservedMs) / timeLimitMs;
-    },
-});
+/**
+ * @typedef {object} SearchContext What the searches of one run share.
+ * @property {import('./model.js').Model} model
+ * @property {Budget} budget
+ * @property {Incumbent} incumbent
+ * @property {RosterPool} pool
+ * @property {ChainRepair} repair
+ * @property {() => number} getRandom
+ * @property {Set<number>} fillableIndexes The employees whose component has no proof of its unfilled count yet.
+ * @property {Set<number>} unsolvedIndexes The employees whose component has no proof of optimality yet.
+ */
 
-/** Runs one search until it stalls or the budget ends, and returns whether it improved `incumbent`. */
-const runSearch = (search, repair, incumbent, budget) => {
-    const stallCount = STALL_BASE_COUNT + STALL_COUNT_PER_GROUP * search.shortages.length;
-    let { progress } = budget;
-    let repairIteration = SETTLING_ITERATION_COUNT - budget.iterationCount;
-    let improvementIteration = 0;
-    for (let iteration = 1; iteration - improvementIteration <= stallCount; iteration += 1) {
-        const previousProgress = progress;
-        budget.iterationCount += 1;
-        progress = budget.progress;
-        search.runIteration(Math.min(MAX_WEIGHT_DECAY, Math.exp(BUDGET_LOG_DECAY * (previousProgress - progress))));
-        const hasJustSettled = previousProgress < SETTLING_PROGRESS && progress >= SETTLING_PROGRESS;
-        if (iteration >= repairIteration || hasJustSettled || progress >= 1) {
-            const repairStartedAt = performance.now();
-            const isImproved = incumbent.mergeRosters(repair.repairRosters(search, search.multipliers));
-            budget.reservedMs = performance.now() - repairStartedAt;
-            improvementIteration = isImproved ? iteration : improvementIteration;
-            repairIteration =
-                iteration + (ITERATIONS_PER_REPAIR_PASS * repair.expansionCount) / search.shortages.length;
-            if (budget.progress >= 1) {
-                break;
-            }
+/** One exact search for each set of employees who share no slot with the others. */
+const listComponentSearches = (context) => {
+    const { employees, demands } = context.model;
+    const groupLists = employees.map(({ groupIndexes }) => groupIndexes);
+    return listComponents(groupLists, demands.length)
+        .map((employeeIndexes) => new ExactSearch(context, employeeIndexes, { isComponent: true }))
+        .filter(({ submodel }) => submodel.demands.length <= MAX_EXACT_GROUP_COUNT)
+        .map((search) => search.optimize());
+};
+
+/** Interleaves the searches until the incumbent is optimal, the run stalls or the budget ends. */
+const improveIncumbent = (context, componentSearches) => {
+    const { model, budget, incumbent, unsolvedIndexes } = context;
+    const tasks = [
+        ...componentSearches.map((search) => ({ search, share: COMPONENT_SHARE, usage: 0 })),
+        { search: searchNeighbourhoods(context), share: NEIGHBOURHOOD_SHARE, usage: 0 },
+        { search: restartPriceSearch(context), share: RESTART_SHARE, usage: 0 },
+    ];
+    const stallCount = STALL_ITERATIONS_PER_GROUP * model.demands.length;
+    let stallIteration = budget.iterationCount + stallCount;
+    while (unsolvedIndexes.size > 0 && budget.iterationCount < stallIteration && budget.progress < 1) {
+        const [{ progress }, { improvementCount }] = [budget, incumbent];
+        const task = minBy(tasks, ({ usage }) => usage);
+        task.usage += budget.advanceSearch(task.search, 1) ? Infinity : (budget.progress - progress) / task.share;
+        if (incumbent.improvementCount > improvementCount) {
+            stallIteration = budget.iterationCount + stallCount;
         }
     }
-    // A merge can free someone for a slot that is still unfilled.
-    let isImproving = true;
-    while (isImproving) {
-        isImproving = incumbent.mergeRosters(repair.repairRosters(incumbent, search.multipliers));
-    }
-    return improvementIteration > 0;
 };
 
 /**
@@ -76,17 +75,24 @@ export const suggestAssignments = (
 ) => {
     const deadline = performance.now() + timeLimitMs;
     const model = compileModel(problem);
-    const [repair, incumbent] = [new ChainRepair(model), new Incumbent(model)];
-    const budget = createBudget(Math.max(deadline - performance.now(), timeLimitMs / 2), maxIterationCount);
-    let searchIndex = 0;
-    let stalledCount = 0;
-    do {
-        const search = new PriceSearch(model, {
-            seed: seed + searchIndex,
-            minWeight: MIN_WEIGHTS[searchIndex % MIN_WEIGHTS.length],
-        });
-        stalledCount = runSearch(search, repair, incumbent, budget) ? 0 : stalledCount + 1;
-        searchIndex += 1;
-    } while (stalledCount < MIN_WEIGHTS.length && budget.progress < 1);
+    const budget = new Budget(Math.max(deadline - performance.now(), timeLimitMs / 2), maxIterationCount);
+    const [incumbent, pool, repair] = [new Incumbent(model), new RosterPool(model), new ChainRepair(model, budget)];
+    const context = {
+        model,
+        budget,
+        incumbent,
+        pool,
+        repair,
+        getRandom: createRandom(seed),
+        fillableIndexes: new Set(model.employees.keys()),
+        unsolvedIndexes: new Set(model.employees.keys()),
+    };
+    // A week that is too large for the initial search is too large for an exact one.
+    improveIncumbent(context, runInitialPriceSearch(context) ? listComponentSearches(context) : []);
+    // A merge can free someone for a slot that is still unfilled.
+    let isImproving = true;
+    while (isImproving) {
+        isImproving = incumbent.mergeRosters(repair.repairRosters(incumbent.rosters, pool.prices));
+    }
     return incumbent.buildAssignments();
 };
