@@ -50,6 +50,7 @@ const GroupedList = ({
             ListEmptyComponent={emptyState}
             contentContainerClassName={`w-full max-w-[720px] grow self-center ${isPadded ? 'p-4' : ''}`}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             initialNumToRender={16}
             windowSize={5}
             {...listProps}

@@ -5,6 +5,7 @@ const ScrollContent = (scrollProps) => (
     <ScrollView
         contentContainerClassName="w-full max-w-[720px] grow gap-4 self-center p-4"
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         {...scrollProps}
     />
 );
