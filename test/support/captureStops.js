@@ -1,7 +1,7 @@
 // The tour with the sheets and states that only the screenshots visit. They leave the server's data as it was.
 import { range } from 'es-toolkit/math';
 import { db } from './backend.js';
-import { dragOver, enterPin, setOffline } from './browser.js';
+import { dragOver, enterPin, restartApp, setOffline, waitUntilCached } from './browser.js';
 import { denyCamera } from './filesPage.js';
 import { interceptCommand } from './schedulePage.js';
 import { defineMenuItem, defineStop, RECORD_ROW, SLOT, TOUR_STOPS } from './tourStops.js';
@@ -12,6 +12,7 @@ const selectTab = (name) => ({ role: 'tab', name });
 const selectOption = (name) => ({ role: 'radio', name });
 const fillField = (name, text) => (driver) => driver.findControls({ role: 'textbox', name }).fill(text);
 const searchFor = (text) => (driver) => driver.page.getByRole('searchbox').fill(text);
+const waitForControl = (step) => (driver) => driver.findControls(step).waitFor();
 const scrollTo = (step) => (driver) =>
     driver.findControls(step).evaluateAll(([element]) => element?.scrollIntoView({ block: 'center' }));
 const runOnPage =
@@ -145,7 +146,7 @@ const STOPS_BY_PARENT = {
                 defineStop('empty-bonuses', selectTab('bonuses.title')),
                 defineStop(
                     'offboarding',
-                    [addFormerEmployeeShift, ({ findControls }) => findControls('team.offboarding.open').waitFor()],
+                    [addFormerEmployeeShift, waitForControl('team.offboarding.open')],
                     [defineStop('open-remaining-shifts', 'team.offboarding.open')],
                     { exitSteps: [deleteTemporaryRecords] },
                 ),
@@ -287,6 +288,19 @@ const STOPS_BY_PARENT = {
                 defineStop('not-cached', ['schedule.title', ...Array(6).fill('schedule.previousWeek')]),
             ],
             { exitSteps: [runOnPage(setOffline, false)] },
+        ),
+        defineStop(
+            'interrupted-work',
+            [
+                'leave.title',
+                'leave.form.title',
+                fillField('leave.comment', 'Moving house'),
+                runOnPage(waitUntilCached, 'Moving house'),
+                runOnPage(restartApp),
+                waitForControl('outbox.remove'),
+                scrollTo('outbox.remove'),
+            ],
+            [defineStop('restored-draft', 'outbox.commands.createLeaveRequest', [], exitByDiscarding('common.back'))],
         ),
     ],
 };
