@@ -18,11 +18,11 @@ export const emulateFontScale = (fontScale) => {
     const updateDimensions = () => Object.assign(Dimensions.get('window'), { fontScale });
     updateDimensions();
     Dimensions.addEventListener('change', updateDimensions);
-    new MutationObserver(() =>
-        document
-            .querySelectorAll('#root [dir]:not([style*="--font-scale"])')
-            .forEach((element) =>
-                element.style.setProperty('--font-scale', Math.min(fontScale, getMaxFontScale(element))),
-            ),
-    ).observe(document.body, { childList: true, subtree: true });
+    const scaleElement = (element) =>
+        element.style.setProperty('--font-scale', Math.min(fontScale, getMaxFontScale(element)));
+    new MutationObserver(() => document.querySelectorAll('#root [dir]').forEach(scaleElement)).observe(document.body, {
+        childList: true,
+        subtree: true,
+        attributeFilter: ['class'],
+    });
 };
