@@ -74,6 +74,12 @@ const refuseHandoverPhotos = async ({ page }) => {
 const waitForToast = ({ page }) => page.getByRole('alert').hover();
 const waitForToastToClose = ({ page }) => page.getByRole('alert').waitFor({ state: 'hidden' });
 
+/** Early in a month, the sample entry is in the previous one. */
+const openEntry = (name) => [
+    async ({ findControls }) => (await findControls(name).count()) || findControls('common.previousMonth').click(),
+    name,
+];
+
 const TAKE_PHOTO = ['media.takePhoto', 'media.camera.shutter', 'common.done'];
 
 /** These follow the children that the parent has in the tour. A stop that leaves edits on the device comes last. */
@@ -129,7 +135,7 @@ const STOPS_BY_PARENT = {
         defineStop(
             'timesheet-gaps',
             [searchFor('Luka'), /^Luka Petrović/, selectTab('timesheets.title')],
-            [defineStop('close-entry', /–\W?…/), defineStop('delete-entry', /Forgot phone/)],
+            [defineStop('close-entry', openEntry(/–\W?…/)), defineStop('delete-entry', openEntry(/Forgot phone/))],
         ),
         defineStop(
             'empty-documents',
