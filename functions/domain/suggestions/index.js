@@ -4,7 +4,7 @@ import { ChainRepair } from './ChainRepair.js';
 import { listComponents } from './components.js';
 import { ExactSearch } from './exact/ExactSearch.js';
 import { Incumbent } from './Incumbent.js';
-import { compileModel } from './model.js';
+import { compileModel, countDistinctDurations } from './model.js';
 import { searchNeighbourhoods } from './neighbourhoods.js';
 import { restartPriceSearch, runInitialPriceSearch } from './priceSearchRuns.js';
 import { createRandom } from './random.js';
@@ -12,15 +12,17 @@ import { RosterPool } from './RosterPool.js';
 
 const DEFAULT_TIME_LIMIT_MS = 950;
 /** A pivot takes time quadratic in the group count, so larger components are searched by neighbourhoods only. */
-const MAX_EXACT_GROUP_COUNT = 300;
+const MAX_EXACT_GROUP_COUNT = 500;
 /** Relative shares of the budget. */
 const [COMPONENT_SHARE, NEIGHBOURHOOD_SHARE, RESTART_SHARE] = [6, 4.5, 2];
+/** With one shift length the relaxation is nearly integral, so the exact search gets most of the budget. */
+const UNIFORM_COMPONENT_SHARE = 60;
 /** The run has stalled after this many iterations without an improvement. */
 const STALL_ITERATIONS_PER_GROUP = 50;
 
 /**
  * @typedef {object} SearchContext What the searches of one run share.
- * @property {import('./model.js').Model} model
+ * @property {ReturnType<typeof compileModel>} model
  * @property {Budget} budget
  * @property {Incumbent} incumbent
  * @property {RosterPool} pool
@@ -43,8 +45,9 @@ const listComponentSearches = (context) => {
 /** Interleaves the searches until the incumbent is optimal, the run stalls or the budget ends. */
 const improveIncumbent = (context, componentSearches) => {
     const { model, budget, incumbent, unsolvedIndexes } = context;
+    const componentShare = countDistinctDurations(model.groups) === 1 ? UNIFORM_COMPONENT_SHARE : COMPONENT_SHARE;
     const tasks = [
-        ...componentSearches.map((search) => ({ search, share: COMPONENT_SHARE, usage: 0 })),
+        ...componentSearches.map((search) => ({ search, share: componentShare, usage: 0 })),
         { search: searchNeighbourhoods(context), share: NEIGHBOURHOOD_SHARE, usage: 0 },
         { search: restartPriceSearch(context), share: RESTART_SHARE, usage: 0 },
     ];

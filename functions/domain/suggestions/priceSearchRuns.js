@@ -1,7 +1,9 @@
+import { countDistinctDurations } from './model.js';
 import { PriceSearch } from './PriceSearch.js';
 
-/** The initial run ends after a base count of iterations and more for each group, or at this share of the budget. */
-const [BASE_ITERATION_COUNT, ITERATIONS_PER_GROUP, INITIAL_BUDGET_SHARE] = [300, 2, 0.8];
+const [BASE_ITERATION_COUNT, MAX_ITERATIONS_PER_GROUP] = [200, 2.5];
+/** The initial run ends at this share of the budget at the latest. */
+const INITIAL_BUDGET_SHARE = 0.8;
 /** Its weights start high, and their lower limit falls from the second value to the third. */
 const [INITIAL_WEIGHT, FIRST_MIN_WEIGHT, LAST_MIN_WEIGHT] = [400, 50, 6];
 const WEIGHT_DECAY = 0.98;
@@ -15,6 +17,10 @@ const [INITIAL_REPAIR_ITERATION, RESTART_REPAIR_ITERATION] = [150, 50];
 const [RESTART_ITERATION_COUNT, RESTART_WEIGHT] = [300, 60];
 /** Successive restarts price more or less finely. */
 const RESTART_MIN_WEIGHTS = [12, 4, 30, 2, 80];
+
+/** Prices settle quickly when all shifts have one length, because the hour limits are then only shift counts. */
+const countInitialIterations = ({ groups }) =>
+    BASE_ITERATION_COUNT + groups.length * Math.min(countDistinctDurations(groups) - 1, MAX_ITERATIONS_PER_GROUP);
 
 /** Repairs the state of `search` into the incumbent, and returns the number of iterations until the next repair. */
 const mergeSearch = ({ incumbent, repair }, { rosters, multipliers }) => {
@@ -30,7 +36,7 @@ const mergeSearch = ({ incumbent, repair }, { rosters, multipliers }) => {
 export const runInitialPriceSearch = (context) => {
     const { model, budget, pool, getRandom } = context;
     const search = new PriceSearch(model, { prices: pool.prices, weight: INITIAL_WEIGHT, getRandom });
-    const iterationCount = BASE_ITERATION_COUNT + ITERATIONS_PER_GROUP * model.demands.length;
+    const iterationCount = countInitialIterations(model);
     let [phase, budgetPhase, repairIteration] = [0, 0, INITIAL_REPAIR_ITERATION];
     for (let iteration = 1; phase < 1; iteration += 1) {
         const previousBudgetPhase = budgetPhase;
@@ -44,7 +50,7 @@ export const runInitialPriceSearch = (context) => {
         if (phase > SETTLED_PHASE) {
             pool.recordIteration(search);
         }
-        if (iteration >= repairIteration || phase === 1) {
+        if (iteration >= repairIteration || phase >= 1) {
             repairIteration = iteration + mergeSearch(context, search);
         }
     }

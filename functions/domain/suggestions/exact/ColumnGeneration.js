@@ -9,7 +9,8 @@ const MIN_REDUCED_COST = 1e-4;
 const BOUND_TOLERANCE = 0.5;
 /** The simplex runs this far past the cutoff, so that a few new columns do not bring the bound back under it. */
 const CUTOFF_MARGIN = 20;
-const MIN_LEVEL_STEP_PER_EMPLOYEE = 2;
+/** The least step of the level in `solve` grows with the employee count, up to this many employees. */
+const [LEVEL_STEP_PER_EMPLOYEE, MAX_STEP_EMPLOYEE_COUNT] = [2, 70];
 
 /**
  * The linear relaxation in which each employee works a mix of whole rosters and exactly `unfilledCount` slots stay
@@ -53,7 +54,7 @@ export class ColumnGeneration {
      */
     *solve(knownBound, getCutoff) {
         const { simplex } = this;
-        const minStep = MIN_LEVEL_STEP_PER_EMPLOYEE * this.optimizers.length;
+        const minStep = LEVEL_STEP_PER_EMPLOYEE * Math.min(this.optimizers.length, MAX_STEP_EMPLOYEE_COUNT);
         for (let [bestBound, step] = [knownBound, minStep]; ;) {
             const cutoff = getCutoff();
             const level = Math.min(cutoff + CUTOFF_MARGIN, bestBound + step);
