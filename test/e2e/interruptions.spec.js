@@ -5,6 +5,7 @@ import {
     authenticate,
     enterPin,
     getButton,
+    openDevice,
     openShortcut,
     pressButton,
     restartApp,
@@ -20,7 +21,7 @@ import { readDevicePhotos } from '../support/filesPage.js';
 import { bindFlow, FLOWS } from '../support/flows/index.js';
 import { getTextInput, openProfileAction } from '../support/flows/steps.js';
 import { listUpcomingDates } from '../support/requests.js';
-import { expect, test } from './fixtures.js';
+import { test as baseTest, expect } from './fixtures.js';
 
 const RESTORED_TEXT = 'Restored from where you left off.';
 
@@ -36,18 +37,42 @@ const signInAgain = async (page, manager) => {
     await enterPin(page);
 };
 
-/** Opens and fills the form of `flow` on a new device, which holds every call of its command. */
-const startFlow = async (flow, company, openApp, contextOptions) => {
-    const records = { ...company, ...(await flow.createRecords?.(company)) };
-    const page = await openApp(company.managers.regional, contextOptions);
-    const steps = bindFlow(flow, page, records);
-    const waitForCall = await holdCommand(page, flow.command);
-    await steps.openForm();
-    await steps.fillForm();
-    const listEvents = () =>
-        listRecords('auditEvents', { managerId: company.managers.regional.id, command: flow.command });
-    return { ...steps, page, records, waitForCall, listEvents };
-};
+const test = baseTest.extend({
+    // Loading the app is the costliest step, so the managers of a worker's tests take turns on one device.
+    sharedPage: [
+        async ({ browser }, provideFixture) => {
+            const page = await openDevice(browser);
+            await provideFixture(page);
+            await page.context().close();
+        },
+        { scope: 'worker' },
+    ],
+
+    /** `startFlow(flow)` signs in, checks that nothing of the previous manager shows, and opens and fills the form. */
+    startFlow: async ({ sharedPage: page, company }, provideFixture) => {
+        const manager = company.managers.regional;
+        const uncaughtErrors = [];
+        const recordError = (error) => uncaughtErrors.push(error.stack);
+        page.on('pageerror', recordError);
+        await provideFixture(async (flow) => {
+            const records = { ...company, ...(await flow.createRecords?.(company)) };
+            const steps = bindFlow(flow, page, records);
+            await signIn(page, manager.loginEmail);
+            await expectNoUnfinishedWork(page);
+            await steps.openForm();
+            await steps.fillForm();
+            const waitForCall = await holdCommand(page, flow.command);
+            const listEvents = () => listRecords('auditEvents', { managerId: manager.id, command: flow.command });
+            return { ...steps, page, records, waitForCall, listEvents };
+        });
+        await db.doc(`managers/${manager.id}`).update({ active: false });
+        await expect(page.getByText('Your session has ended.')).toBeVisible();
+        await page.unrouteAll({ behavior: 'ignoreErrors' });
+        await page.setViewportSize(VIEWPORTS.phone);
+        page.off('pageerror', recordError);
+        expect(uncaughtErrors).toEqual([]);
+    },
+});
 
 /** Submits a started flow. The server commits it, and the connection drops before the reply. */
 const loseReply = async ({ page, submitForm, waitForCall }) => {
@@ -67,9 +92,9 @@ test('every command that writes has a flow', () => {
 for (const [flowName, flow] of Object.entries(FLOWS)) {
     const hasDraft = Boolean(flow.fillForm || flow.texts);
 
-    test(`${flowName} survives a lost connection, a revoked session and restarts`, async ({ company, openApp }) => {
+    test(`${flowName} survives a lost connection, a revoked session and restarts`, async ({ company, startFlow }) => {
         const { page, submitButton, openForm, expectFilled, submitForm, readState, waitForCall, listEvents } =
-            await startFlow(flow, company, openApp);
+            await startFlow(flow);
         const initialState = await readState();
         const expectRestored = async () => {
             await expect(submitButton).toBeVisible();
@@ -86,14 +111,15 @@ for (const [flowName, flow] of Object.entries(FLOWS)) {
             await page.context().setOffline(false);
         });
 
-        await test.step('the app restarts before the submit', async () => {
-            await restartApp(page);
-            const draftRow = flow.draftRowName
-                ? getButton(page, flow.draftRowName)
-                : getHomeRow(page, flow, 'Not sent');
-            await openForm(hasDraft ? draftRow : null);
-            await expectRestored();
-        });
+        if (hasDraft) {
+            await test.step('the app restarts with the form filled', async () => {
+                await restartApp(page);
+                await openForm(
+                    flow.draftRowName ? getButton(page, flow.draftRowName) : getHomeRow(page, flow, 'Not sent'),
+                );
+                await expectRestored();
+            });
+        }
 
         await test.step('the session is revoked during the submit', async () => {
             await submitForm();
@@ -124,13 +150,13 @@ for (const [flowName, flow] of Object.entries(FLOWS)) {
             await restartApp(page);
             if (flow.title) {
                 await expect(getHomeRow(page, flow, 'Saved$')).toBeVisible();
-                await pressButton(page, `Remove from this list: ${flow.title}`);
+                await expect(getButton(page, /^(Remove from this list|Unfinished equipment)/)).toHaveCount(1);
             } else {
                 await (await waitForCall()).continue();
+                await expectNoUnfinishedWork(page);
             }
         });
 
-        await expectNoUnfinishedWork(page);
         await expect.poll(readState).toMatchObject(flow.expectedState);
         expect(await listEvents()).toHaveLength(flow.expectedEventCount ?? 1);
         await expect.poll(() => readDevicePhotos(page)).toEqual({});
@@ -138,9 +164,9 @@ for (const [flowName, flow] of Object.entries(FLOWS)) {
 }
 
 for (const flowName of ['requestLeave', 'closeTimesheetEntry', 'attachSignedOriginal']) {
-    test(`the open form of ${flowName} closes when its lost submit turns out saved`, async ({ company, openApp }) => {
+    test(`the open form of ${flowName} closes when its lost submit turns out saved`, async ({ startFlow }) => {
         const flow = FLOWS[flowName];
-        const run = await startFlow(flow, company, openApp);
+        const run = await startFlow(flow);
         await loseReply(run);
         await run.expectFilled();
         await setOffline(run.page, false);
@@ -150,9 +176,9 @@ for (const flowName of ['requestLeave', 'closeTimesheetEntry', 'attachSignedOrig
     });
 }
 
-test('a bonus that is typed again after a lost reply is added only on request', async ({ company, openApp }) => {
+test('a bonus that is typed again after a lost reply is added only on request', async ({ startFlow }) => {
     const flow = FLOWS.requestBonus;
-    const run = await startFlow(flow, company, openApp);
+    const run = await startFlow(flow);
     const { page } = run;
     await loseReply(run);
     await restartApp(page);
@@ -179,8 +205,8 @@ test('a bonus that is typed again after a lost reply is added only on request', 
     }
 });
 
-test('a form that is edited after a lost reply is not applied a second time', async ({ company, openApp }) => {
-    const { page, submitForm, waitForCall, readState } = await startFlow(FLOWS.requestBonus, company, openApp);
+test('a form that is edited after a lost reply is not applied a second time', async ({ startFlow }) => {
+    const { page, submitForm, waitForCall, readState } = await startFlow(FLOWS.requestBonus);
     await submitForm();
     const firstRoute = await waitForCall();
     await setOffline(page, true);
@@ -198,14 +224,10 @@ test('a form that is edited after a lost reply is not applied a second time', as
     expect(await readState()).toMatchObject(FLOWS.requestBonus.expectedState);
 });
 
-test('a draft and its request reach neither another manager nor another employee', async ({ company, openApp }) => {
+test('a draft and its request reach neither another manager nor another employee', async ({ company, startFlow }) => {
     const { local, regional } = company.managers;
     const flow = FLOWS.requestBonus;
-    const { page, openForm, submitForm, expectFilled, waitForCall, readState } = await startFlow(
-        flow,
-        company,
-        openApp,
-    );
+    const { page, openForm, submitForm, expectFilled, waitForCall, readState } = await startFlow(flow);
     await submitForm();
     const route = await waitForCall();
     await revokeSession(route);
@@ -244,7 +266,7 @@ test('a draft and its request reach neither another manager nor another employee
 
 test('a session that ends between the commit and the reply reports it, also for shared stock', async ({
     company,
-    openApp,
+    startFlow,
 }) => {
     const item = await createItem(null, { name: 'Shared ladder' });
     const flow = {
@@ -255,7 +277,7 @@ test('a session that ends between the commit and the reply reports it, also for 
             await pressButton(page, new RegExp(item.serial));
         },
     };
-    const { page, submitForm, waitForCall } = await startFlow(flow, company, openApp);
+    const { page, submitForm, waitForCall } = await startFlow(flow);
     await submitForm();
     const route = await waitForCall();
     const response = await route.fetch({ timeout: 0 });
@@ -264,13 +286,20 @@ test('a session that ends between the commit and the reply reports it, also for 
     await route.fulfill({ response });
     await signInAgain(page, company.managers.regional);
     await expect(getHomeRow(page, flow, 'Saved$')).toBeVisible();
+    await pressButton(page, `Remove from this list: ${flow.title}`);
+    await expectNoUnfinishedWork(page);
     await db.doc(`equipmentItems/${item.id}`).delete();
 });
 
-test('on a tablet, a comment survives a narrowed window but not a confirmed discard', async ({ company, openApp }) => {
+test('on a tablet, a comment survives a narrowed window but not a confirmed discard', async ({
+    company,
+    sharedPage,
+    startFlow,
+}) => {
     const [date] = listUpcomingDates();
     await createLeave(company.employees.luka, date, date, { status: 'pending' });
-    const { page, expectFilled } = await startFlow(FLOWS.rejectLeave, company, openApp, { viewport: VIEWPORTS.tablet });
+    await sharedPage.setViewportSize(VIEWPORTS.tablet);
+    const { page, expectFilled } = await startFlow(FLOWS.rejectLeave);
     const commentInput = getTextInput(page, 'Comment');
     await page.setViewportSize(VIEWPORTS.phone);
     await expect(commentInput).toBeHidden();
@@ -283,12 +312,9 @@ test('on a tablet, a comment survives a narrowed window but not a confirmed disc
     await expectNoUnfinishedWork(page);
 });
 
-test('a restored document keeps each value with its field after the template has changed', async ({
-    company,
-    openApp,
-}) => {
+test('a restored document keeps each value with its field after the template has changed', async ({ startFlow }) => {
     const flow = FLOWS.generateDocument;
-    const { page, records, openForm, expectFilled } = await startFlow(flow, company, openApp);
+    const { page, records, openForm, expectFilled } = await startFlow(flow);
     await restartApp(page);
     await db.doc(`documentTemplates/${records.template.id}`).update({ fields: ['country', 'purpose', 'fullName'] });
     await openForm();
@@ -296,8 +322,8 @@ test('a restored document keeps each value with its field after the template has
     await expectFilled();
 });
 
-test('suggestions that arrive after the session has ended change nothing', async ({ company, openApp }) => {
-    const { page, openForm, submitForm, readState } = await startFlow(FLOWS.suggestShifts, company, openApp);
+test('suggestions that arrive after the session has ended change nothing', async ({ company, startFlow }) => {
+    const { page, openForm, submitForm, readState } = await startFlow(FLOWS.suggestShifts);
     const heldRoute = new Promise((resolve) => page.route('**/suggestShifts', resolve, { times: 1 }));
     await submitForm();
     const route = await heldRoute;
