@@ -11,7 +11,12 @@ const RequestBrowser = ({ tabs, detail, children }) => {
         <SplitLayout
             detail={
                 detail ?? (
-                    <MessageState icon="inbox" title={t('requests.choose')} message={t('requests.chooseMessage')} />
+                    <MessageState
+                        icon="inbox"
+                        tone="secondary"
+                        title={t('requests.choose')}
+                        message={t('requests.chooseMessage')}
+                    />
                 )
             }
         >

@@ -47,6 +47,7 @@ const TeamScreen = ({ navigation }) => {
                     ) : (
                         <MessageState
                             icon="user"
+                            tone="secondary"
                             title={t('team.noSelection.title')}
                             message={t('team.noSelection.message')}
                         />
