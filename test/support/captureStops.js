@@ -72,7 +72,7 @@ const refuseHandoverPhotos = async ({ page }) => {
 };
 
 const waitForToast = ({ page }) => page.getByRole('alert').hover();
-const waitForToastToClose = ({ page }) => page.getByRole('alert').waitFor({ state: 'hidden' });
+const waitForAlertToClose = ({ page }) => page.getByRole('alert').waitFor({ state: 'hidden' });
 
 /** Early in a month, the sample entry is in the previous one. */
 const openEntry = (name) => [
@@ -245,7 +245,7 @@ const STOPS_BY_PARENT = {
                                 [
                                     'common.back',
                                     { name: 'common.back', isOptional: true },
-                                    waitForToastToClose,
+                                    waitForAlertToClose,
                                     'equipment.photos.notUploaded_one',
                                 ],
                                 [defineStop('delete-photo', 'common.delete')],
@@ -293,7 +293,7 @@ const STOPS_BY_PARENT = {
                 defineStop('offline-leave-request', ['leave.title', RECORD_ROW]),
                 defineStop('not-cached', ['schedule.title', ...Array(6).fill('schedule.previousWeek')]),
             ],
-            { exitSteps: [runOnPage(setOffline, false)] },
+            { exitSteps: [runOnPage(setOffline, false), waitForAlertToClose] },
         ),
         defineStop(
             'interrupted-work',
