@@ -61,7 +61,12 @@ export const createDriver = (page, locale) => {
             }
             const control = findControls(step, { disabled: false }).first();
             if (!step.isOptional) {
-                await control.waitFor({ timeout: CONTROL_TIMEOUT_MS }).catch(() => {});
+                // A control that is present can stay disabled while its data loads.
+                await findControls(step)
+                    .first()
+                    .waitFor({ timeout: CONTROL_TIMEOUT_MS })
+                    .then(() => control.waitFor())
+                    .catch(() => {});
             }
             if (await control.isVisible()) {
                 await page.evaluate(observeNextOpening, LOADING_TIMEOUT_MS);
