@@ -4,7 +4,7 @@ import { ChainRepair } from './ChainRepair.js';
 import { listComponents } from './components.js';
 import { ExactSearch } from './exact/ExactSearch.js';
 import { Incumbent } from './Incumbent.js';
-import { compileModel, countDistinctDurations } from './model.js';
+import { compileModel, hasUniformDuration } from './model.js';
 import { searchNeighbourhoods } from './neighbourhoods.js';
 import { restartPriceSearch, runInitialPriceSearch } from './priceSearchRuns.js';
 import { createRandom } from './random.js';
@@ -45,7 +45,7 @@ const listComponentSearches = (context) => {
 /** Interleaves the searches until the incumbent is optimal, the run stalls or the budget ends. */
 const improveIncumbent = (context, componentSearches) => {
     const { model, budget, incumbent, unsolvedIndexes } = context;
-    const componentShare = countDistinctDurations(model.groups) === 1 ? UNIFORM_COMPONENT_SHARE : COMPONENT_SHARE;
+    const componentShare = hasUniformDuration(model.groups) ? UNIFORM_COMPONENT_SHARE : COMPONENT_SHARE;
     const tasks = [
         ...componentSearches.map((search) => ({ search, share: componentShare, usage: 0 })),
         { search: searchNeighbourhoods(context), share: NEIGHBOURHOOD_SHARE, usage: 0 },

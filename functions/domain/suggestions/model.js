@@ -114,8 +114,8 @@ export const compileModel = (problem) => {
     return { groups, demands: Int32Array.from(groups, ({ slotIds }) => slotIds.length), employees };
 };
 
-/** @type {(groups: SlotGroup[]) => number} */
-export const countDistinctDurations = (groups) => new Set(groups.map(({ start, end }) => end - start)).size;
+/** @type {(groups: SlotGroup[]) => boolean} */
+export const hasUniformDuration = (groups) => new Set(groups.map(({ start, end }) => end - start)).size === 1;
 
 /** @type {(employee: EmployeeModel, roster: number[]) => number} */
 export const countMinutes = ({ durations }, roster) => roster.reduce((sum, option) => sum + durations[option], 0);

@@ -1,14 +1,13 @@
-import { countDistinctDurations } from './model.js';
+import { hasUniformDuration } from './model.js';
 import { PriceSearch } from './PriceSearch.js';
 
-const [BASE_ITERATION_COUNT, MAX_ITERATIONS_PER_GROUP] = [200, 2.5];
+const [UNIFORM_ITERATION_COUNT, BASE_ITERATION_COUNT, ITERATIONS_PER_GROUP] = [200, 350, 2];
 /** The initial run ends at this share of the budget at the latest. */
-const INITIAL_BUDGET_SHARE = 0.8;
-/** Its weights start high, and their lower limit falls from the second value to the third. */
-const [INITIAL_WEIGHT, FIRST_MIN_WEIGHT, LAST_MIN_WEIGHT] = [400, 50, 6];
+const INITIAL_BUDGET_SHARE = 0.9;
+const [INITIAL_WEIGHT, INITIAL_MIN_WEIGHT] = [1000, 9];
 const WEIGHT_DECAY = 0.98;
-/** A large week gets few iterations, so weights also fall by this natural logarithm over the run's budget. */
-const BUDGET_LOG_DECAY = 4;
+/** A large week gets few iterations, so weights also fall by this natural logarithm over the initial run. */
+const RUN_LOG_DECAY = 7.5;
 /** From this share of the initial run on, prices have settled enough for the pool. */
 const SETTLED_PHASE = 0.5;
 /** Iterations between two repairs, per pass that the last one made over the groups. It bounds their time share. */
@@ -20,7 +19,7 @@ const RESTART_MIN_WEIGHTS = [12, 4, 30, 2, 80];
 
 /** Prices settle quickly when all shifts have one length, because the hour limits are then only shift counts. */
 const countInitialIterations = ({ groups }) =>
-    BASE_ITERATION_COUNT + groups.length * Math.min(countDistinctDurations(groups) - 1, MAX_ITERATIONS_PER_GROUP);
+    hasUniformDuration(groups) ? UNIFORM_ITERATION_COUNT : BASE_ITERATION_COUNT + ITERATIONS_PER_GROUP * groups.length;
 
 /** Repairs the state of `search` into the incumbent, and returns the number of iterations until the next repair. */
 const mergeSearch = ({ incumbent, repair }, { rosters, multipliers }) => {
@@ -37,15 +36,14 @@ export const runInitialPriceSearch = (context) => {
     const { model, budget, pool, getRandom } = context;
     const search = new PriceSearch(model, { prices: pool.prices, weight: INITIAL_WEIGHT, getRandom });
     const iterationCount = countInitialIterations(model);
-    let [phase, budgetPhase, repairIteration] = [0, 0, INITIAL_REPAIR_ITERATION];
+    let [phase, repairIteration] = [0, INITIAL_REPAIR_ITERATION];
     for (let iteration = 1; phase < 1; iteration += 1) {
-        const previousBudgetPhase = budgetPhase;
+        const previousPhase = phase;
         budget.iterationCount += 1;
-        budgetPhase = Math.min(1, budget.progress / INITIAL_BUDGET_SHARE);
-        phase = Math.max(budgetPhase, iteration / iterationCount);
+        phase = Math.max(budget.progress / INITIAL_BUDGET_SHARE, iteration / iterationCount);
         search.runIteration(
-            Math.min(WEIGHT_DECAY, Math.exp(BUDGET_LOG_DECAY * (previousBudgetPhase - budgetPhase))),
-            FIRST_MIN_WEIGHT * (LAST_MIN_WEIGHT / FIRST_MIN_WEIGHT) ** phase,
+            Math.min(WEIGHT_DECAY, Math.exp(RUN_LOG_DECAY * (previousPhase - phase))),
+            INITIAL_MIN_WEIGHT,
         );
         if (phase > SETTLED_PHASE) {
             pool.recordIteration(search);
@@ -54,7 +52,7 @@ export const runInitialPriceSearch = (context) => {
             repairIteration = iteration + mergeSearch(context, search);
         }
     }
-    return budgetPhase < 1;
+    return budget.progress < INITIAL_BUDGET_SHARE;
 };
 
 /** @type {(context: import('./index.js').SearchContext) => Generator} Restarts from the pool's prices, without end. */
