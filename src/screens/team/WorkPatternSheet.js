@@ -10,6 +10,7 @@ import { getFullName } from '@smena/functions/domain/records';
 import { getIsoWeekday, getWeekStart, listDates } from '@smena/functions/domain/time';
 import { xor } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,10 +20,12 @@ import BottomSheet from '../../components/BottomSheet';
 import FieldFrame from '../../components/FieldFrame';
 import Pill from '../../components/Pill';
 import TextInputField from '../../components/TextInputField';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { updateEmployee } from '../../services/team.service';
 import { showToast } from '../../utils/feedback';
+import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
+import { withRestart } from '../outbox/withRestart';
 
 /** Any week serves to name the weekdays. */
 const WEEK_DATES = listDates(getWeekStart('2024-01-01'), 7);
@@ -53,37 +56,43 @@ const createFormSchema = (t) =>
     });
 
 /** Edits what scheduling knows of an employee: roles, weekly hours and unavailable weekdays. */
-const WorkPatternSheet = ({ employee, onClose }) => {
+const WorkPatternSheet = ({ employee, onClose, onRestart }) => {
     const { t } = useTranslation();
     const { formatDate, formatNumber } = useFormatters();
-    const {
-        control,
-        handleSubmit,
-        formState: { isDirty, dirtyFields },
-    } = useValidatedForm(createFormSchema(t), {
+    const savedValues = {
         roles: employee.roles.join(', '),
         weeklyHours: formatNumber(employee.weeklyHours),
         unavailableWeekdays: employee.unavailableWeekdays,
-    });
+    };
+    // `initialValues` is restored too, so a field that was not edited never overwrites a later change to it.
+    const form = useDraftForm(
+        createFormSchema(t),
+        { ...savedValues, initialValues: savedValues },
+        { command: 'updateEmployee', params: { employeeId: employee.id }, onApplied: onClose },
+    );
+    const { control, handleSubmit, getValues, draft } = form;
     const { field: weekdaysField } = useController({ control, name: 'unavailableWeekdays' });
+    const closeSheet = () => draft.discard().then(onClose);
     const submitForm = handleSubmit(async (values) => {
-        if (isDirty) {
-            await updateEmployee(
-                employee.id,
-                pickBy(values, (_value, field) => dirtyFields[field]),
-            );
+        const changes = pickBy(
+            values,
+            (_value, field) => !isEqual(getValues(field), getValues(`initialValues.${field}`)),
+        );
+        if (Object.keys(changes).length > 0) {
+            await draft.submit(() => updateEmployee(employee.id, changes));
             showToast(t('team.saved'));
         }
-        onClose();
+        await closeSheet();
     });
     return (
         <BottomSheet
             title={t('team.pattern.title')}
             subtitle={getFullName(employee)}
-            isDirty={isDirty}
-            onClose={onClose}
+            isDirty={draft.isDirty}
+            onClose={closeSheet}
             footer={<ActionButton requiresConnection label={t('common.save')} onPress={submitForm} />}
         >
+            <RestoredDraftAlert form={form} onRestart={onRestart} />
             <TextInputField
                 control={control}
                 name="roles"
@@ -117,4 +126,4 @@ const WorkPatternSheet = ({ employee, onClose }) => {
     );
 };
 
-export default WorkPatternSheet;
+export default withRestart(WorkPatternSheet);

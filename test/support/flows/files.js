@@ -93,11 +93,9 @@ export const FILE_FLOWS = {
         title: 'New equipment item',
         createRecords: () => ({ serial: createSerial() }),
         openScreen: (page) => openShortcut(page, 'Equipment'),
-        openForm: async (page, { serial }) => {
-            await page.getByRole('button', { name: 'Add item' }).first().click();
-            await getTextInput(page, 'Serial number').fill(serial);
-            await getTextInput(page, 'Name').fill('Scale');
-        },
+        openForm: (page) => page.getByRole('button', { name: 'Add item' }).first().click(),
+        fillForm: (page, { serial }) => getTextInput(page, 'Serial number').fill(serial),
+        texts: { Name: 'Scale' },
         submitName: 'Add',
         readState: ({ serial }) => listRecords('equipmentItems', { serial }),
         expectedState: [{ name: 'Scale', status: 'available' }],

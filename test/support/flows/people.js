@@ -51,11 +51,8 @@ export const PEOPLE_FLOWS = {
     })),
     changeWorkPattern: {
         ...PROFILE_CHANGE,
-        openForm: async (page) => {
-            await openProfileAction(page, 'Roles and availability');
-            await getTextInput(page, 'Roles').fill('Barista, Cook');
-            await getTextInput(page, 'Weekly hours').fill('32');
-        },
+        openForm: (page) => openProfileAction(page, 'Roles and availability'),
+        texts: { Roles: 'Barista, Cook', 'Weekly hours': '32' },
         submitName: 'Save',
         readState: (records) => readAna(records).then(({ roles, weeklyHours }) => ({ roles, weeklyHours })),
         expectedState: { roles: ['Barista', 'Cook'], weeklyHours: 32 },
