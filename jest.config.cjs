@@ -30,7 +30,7 @@ module.exports = {
             moduleNameMapper: { '/global\\.css$': '<rootDir>/test/support/app/nativeStyles.js' },
             transform: { 'node_modules/(@?firebase|re2js)/.+\\.m?js$': COMMONJS_TRANSFORM },
             transformIgnorePatterns: [
-                'node_modules/(?!(react-native|@react-native|@react-navigation|@rnmapbox|@?firebase|nativewind|re2js|uuid))',
+                'node_modules/(?!(react-native|@react-native|@react-navigation|@rnmapbox|@?firebase|exifreader|nativewind|re2js|uuid))',
             ],
         },
     ],

@@ -1,6 +1,6 @@
 // A stored file has the path `<owner collection>/<owner id>/<name>` and the URL `media://<path>`.
 import { CommandError } from './CommandError.js';
-import { MAX_FILE_BYTES } from './limits.js';
+import { MAX_FILE_BYTES, MAX_SIGNED_PAGE_COUNT } from './limits.js';
 
 export const CHUNK_BYTES = 384 * 1024;
 export const FILE_HEADER_BYTES = 48;
@@ -15,6 +15,10 @@ const FILE_FORMATS = {
     'image/jpeg': { extension: 'jpg', signature: /^\xff\xd8\xff/ },
     'image/png': { extension: 'png', signature: /^\x89PNG\r\n/ },
 };
+
+const HEIC_SIGNATURE = /^[^]{4}ftyp(heic|heix|mif1)/;
+
+const decodeHeader = (base64) => atob(base64.slice(0, (FILE_HEADER_BYTES / 3) * 4));
 
 /** @type {(path: string) => ?{collection: string, ownerId: string, name: string}} */
 export const parseMediaPath = (path) => {
@@ -55,12 +59,30 @@ export const assertFileSize = (byteCount) => {
 
 /** @type {(base64: string) => string} The content type of a file that starts with `base64`; refuses other formats. */
 export const detectContentType = (base64) => {
-    const header = atob(base64.slice(0, (FILE_HEADER_BYTES / 3) * 4));
+    const header = decodeHeader(base64);
     const contentType = Object.keys(FILE_FORMATS).find((type) => FILE_FORMATS[type].signature.test(header));
     if (!contentType) {
         throw new CommandError('unsupported_file_type', 'the content is not a PDF, JPEG or PNG');
     }
     return contentType;
+};
+
+/**
+ * True for a HEIC photo, which is not a stored format, and for a JPEG too large to be one page of the longest original.
+ *
+ * @type {(base64: string, byteCount: number) => boolean}
+ */
+export const requiresConversion = (base64, byteCount) => {
+    const header = decodeHeader(base64);
+    const isJpeg = FILE_FORMATS['image/jpeg'].signature.test(header);
+    return isJpeg ? byteCount > MAX_FILE_BYTES / MAX_SIGNED_PAGE_COUNT : HEIC_SIGNATURE.test(header);
+};
+
+/** @type {(size: {width: number, height: number}, maxSidePixels: number) => {width: number, height: number}} Never enlarges. */
+export const fitImageSize = ({ width, height }, maxSidePixels) => {
+    const scale = Math.min(1, maxSidePixels / Math.max(width, height));
+    const scaleSide = (pixels) => Math.max(1, Math.round(pixels * scale));
+    return { width: scaleSide(width), height: scaleSide(height) };
 };
 
 /** @type {(contentType: string) => void} */

@@ -24,6 +24,7 @@ import {
     showToCamera,
     takePhotos,
 } from '../support/filesPage.js';
+import { buildPhonePhoto } from '../support/phonePhoto.js';
 import { expect, test } from './fixtures.js';
 
 const renderPdf = (title) =>
@@ -123,6 +124,23 @@ test('with the camera denied a file is picked, a failed upload is retried, and a
     await pressButton(page, 'Back');
     await pressButton(page, /^Signed original/);
     await expect(getPdfPage(page, '1 .*Second scan')).toBeVisible();
+});
+
+test('picked phone photos of 24 MiB in all become an upright original of six pages', async ({ company, openApp }) => {
+    const record = await createDocument(company.employees.ana);
+    const photo = buildPhonePhoto({ width: 4000, height: 3000, orientation: 6, byteCount: 4 * 2 ** 20 });
+    const page = await openApp(company.managers.local);
+    await openShortcut(page, 'Documents');
+    await pressButton(page, /^Annex/);
+    await pressButton(page, 'Attach original');
+    await chooseFiles(page, Object.fromEntries([1, 2, 3, 4, 5, 6].map((number) => [`IMG_${number}.jpg`, photo])));
+    await expect(page.getByText(/6\sof\s20/)).toBeVisible();
+    await pressButton(page, 'Upload');
+    await expect(getButton(page, 'Replace original')).toBeVisible();
+
+    const { signedUrl } = await readRecord(`documents/${record.id}`);
+    const pages = inspectPdf(await connectMedia(company.managers.local).download(signedUrl));
+    expect(pages.map(({ size: [width, height] }) => height > width)).toEqual(Array(6).fill(true));
 });
 
 test('search reaches past the loaded page, a status change is reversible, and offline is read-only', async ({

@@ -1,20 +1,18 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import {
-    Camera,
-    CommonResolutions,
-    useCameraDevice,
-    useCameraPermission,
-    usePhotoOutput,
-} from 'react-native-vision-camera';
+import { Camera, useCameraDevice, useCameraPermission, usePhotoOutput } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { PHOTO_FORMAT } from '../../services/pickedFile.service';
 import { moveIntoStorage } from './fileSystem';
 
 // The scanner output is recreated whenever the identity of its format list changes.
 const BARCODE_FORMATS = { qr: ['qr-code'], any: ['all-formats'] };
 
-/** 1440 by 1920 pixels resolves the print on an A4 page. */
-const PHOTO_OPTIONS = { targetResolution: CommonResolutions.FHD_4_3, containerFormat: 'jpeg', quality: 0.75 };
+const PHOTO_OPTIONS = {
+    targetResolution: { width: (PHOTO_FORMAT.maxSidePixels * 3) / 4, height: PHOTO_FORMAT.maxSidePixels },
+    containerFormat: 'jpeg',
+    quality: PHOTO_FORMAT.quality,
+};
 
 /** @type {() => 'granted' | 'pending' | 'denied'} Asks the first time that it is used. */
 const useAccess = () => {

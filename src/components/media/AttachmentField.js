@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getServices } from '../../context/appServices';
+import { pickFileSources } from '../../services/pickedFile.service';
 import { requestConfirmation } from '../../stores/overlay.store';
 import { describeError } from '../../utils/feedback';
 import { joinDetails } from '../../utils/text';
@@ -38,7 +39,7 @@ const AttachmentField = ({
     const chooseFiles = async () => {
         setIsCameraOpen(false);
         setImportError(null);
-        const sources = await getServices().fileDialogs.pickFiles();
+        const sources = await pickFileSources(getServices());
         if (files.length + sources.length > maxCount) {
             setImportError(new CommandError('too_many_files', `file count exceeds ${maxCount}`, { limit: maxCount }));
             return;

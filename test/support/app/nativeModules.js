@@ -13,6 +13,7 @@ jest.mock('@rnmapbox/maps', () => {
     require('@rnmapbox/maps/setup-jest');
     return jest.requireActual('@rnmapbox/maps');
 });
+jest.mock('react-native-nitro-image', () => ({ Images: { loadFromFileAsync: jest.fn() } }));
 jest.mock('react-native-nitro-modules', () => {
     const device = { id: 'back', position: 'back', hasTorch: true };
     const deviceFactory = {
