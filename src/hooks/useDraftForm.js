@@ -1,8 +1,9 @@
-import { cloneDeep, pick, toMerged } from 'es-toolkit/object';
-import { useEffect, useRef, useState } from 'react';
+import { once } from 'es-toolkit/function';
+import { cloneDeep, toMerged } from 'es-toolkit/object';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { submitDraft } from '../services/request.service';
-import { addDraftFile, discardDraft, findDraft, saveDraft } from '../stores/formDrafts';
+import { addDraftFile, discardDraft, findDraft, restoreValues, saveDraft } from '../stores/formDrafts';
 import { useOutboxStore } from '../stores/outbox.store';
 import { getManagerId } from '../stores/session.store';
 import { showErrorToast } from '../utils/feedback';
@@ -33,6 +34,19 @@ const NO_FILES = [];
 /** A draft that two stacked screens shared could be submitted from each. */
 const mountedDraftIds = new Set();
 
+/** The id of the only draft that the form inside may restore. Without one, it restores the newest that matches. */
+export const DraftIdContext = createContext(undefined);
+
+/** @type {(command: string, params: object) => {id: string, params?: object, values?: object}} The draft that a form opens with. */
+export const useInitialDraft = (command, params) => {
+    const draftId = useContext(DraftIdContext);
+    const [initialDraft] = useState(() => {
+        const id = draftId ?? findDraft(command, params)?.id;
+        return id && !mountedDraftIds.has(id) ? { ...useOutboxStore.getState().drafts[id], id } : { id: createUuid() };
+    });
+    return initialDraft;
+};
+
 /**
  * A `useValidatedForm` that stays in the outbox from its first change until it is submitted or discarded. Unmounting
  * keeps it, since an ended session unmounts too.
@@ -41,18 +55,15 @@ const mountedDraftIds = new Set();
  */
 export const useDraftForm = (schema, defaultValues, { command, params, isEnabled = true, onApplied }) => {
     const [managerId] = useState(getManagerId);
-    const [{ id, params: restoredParams = {}, values: restoredValues }] = useState(() => {
-        const storedDraft = findDraft(command, params);
-        return storedDraft && !mountedDraftIds.has(storedDraft.id) ? storedDraft : { id: createUuid() };
-    });
+    const { id, params: restoredParams = {}, values: restoredValues } = useInitialDraft(command, params);
     useEffect(() => {
         mountedDraftIds.add(id);
         return () => mountedDraftIds.delete(id);
     }, [id]);
-    const form = useValidatedForm(schema, {
-        ...defaultValues,
-        ...pick(restoredValues ?? {}, Object.keys(defaultValues)),
-    });
+    const form = useValidatedForm(
+        schema,
+        restoredValues ? restoreValues(defaultValues, restoredValues) : defaultValues,
+    );
     const { watch, formState } = form;
     const files = useOutboxStore(({ drafts }) => (drafts[id]?.photos.length > 0 ? drafts[id].photos : NO_FILES));
     const isRestored = Boolean(restoredValues);
@@ -65,8 +76,10 @@ export const useDraftForm = (schema, defaultValues, { command, params, isEnabled
         params: toMerged(restoredParams, params),
         values: cloneDeep(form.getValues()),
     });
+    // On a full device, the write of every keystroke fails.
+    const [reportSaveFailure] = useState(() => once(showErrorToast));
     const saveValues = useStableCallback(
-        () => !isClosedRef.current && saveDraft(managerId, id, getContent()).catch(showErrorToast),
+        () => !isClosedRef.current && saveDraft(managerId, id, getContent()).catch(reportSaveFailure),
     );
     useEffect(() => {
         const wasDirty = wasDirtyRef.current;

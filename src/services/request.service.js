@@ -5,6 +5,7 @@ import { bytesToHex } from '@noble/hashes/utils';
 import { CommandError } from '@smena/functions/domain/CommandError';
 import { without } from 'es-toolkit/array';
 import { omit, pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { v4 as createUuid } from 'uuid';
 import i18n from '../i18n';
 import { updateOutbox, useOutboxStore } from '../stores/outbox.store';
@@ -25,8 +26,8 @@ const setRequestInFlight = ({ requestId }, isInFlight) =>
         inFlightRequestIds: isInFlight ? [...ids, requestId] : without(ids, requestId),
     }));
 
-// The server has ruled, so a failed write must not read as a failed command. The entry is resolved again later.
-const reportStorageFailure = (error) => console.warn('request stays in the outbox', error.message);
+// For a failed write that must not read as a failed command. An entry that remains is resolved again later.
+const reportStorageFailure = (error) => console.warn('outbox entry of a request was not updated', error.message);
 
 /** @type {(managerId: string, request: CommandRequest) => Promise<void>} */
 export const removeRequest = (managerId, request) =>
@@ -63,13 +64,16 @@ const confirmDuplicate = () =>
         cancelLabel: i18n.t('outbox.duplicate.cancel'),
     });
 
-/** A form keeps one `requestId` through edits, so the server applies at most one of its versions. */
+/**
+ * A form keeps one `requestId` through edits, so the server applies at most one of its versions. The id of a superseded
+ * request is not reused for an equal payload: after the changes A and B, the server would not apply A again.
+ */
 const chooseRequestId = async ({ command, payloadHash, draftId }, createsRecord) => {
     const requests = useOutboxStore.getState().requests.filter((request) => request.command === command);
     const equalRequests = requests.filter((request) => request.payloadHash === payloadHash);
     const repeatedRequest =
         requests.find((request) => draftId && request.draftId === draftId) ??
-        equalRequests.find(({ isApplied }) => !isApplied);
+        equalRequests.find(({ isApplied, isSuperseded }) => !isApplied && !isSuperseded);
     if (repeatedRequest) {
         return repeatedRequest.requestId;
     }
@@ -77,12 +81,32 @@ const chooseRequestId = async ({ command, payloadHash, draftId }, createsRecord)
     return isDuplicateDeclined ? equalRequests[0].requestId : createUuid();
 };
 
-const sendRequest = async (session, request, payload) => {
+/** Marks the entries whose records `request` changes again, and drops the unapplied ones that it repeats. */
+const supersedeRequests = (requests, { command, params, payloadHash }) =>
+    requests.flatMap((other) => {
+        if (other.isApplied || other.command !== command || !isEqual(other.params, params)) {
+            return [other];
+        }
+        return other.payloadHash === payloadHash ? [] : [{ ...other, isSuperseded: true }];
+    });
+
+/** On a full device, only a command that the server could apply twice is not sent without its entry. */
+const storeRequest = (managerId, request, createsRecord) => {
+    const update = updateOutbox(managerId, ({ requests }) => ({
+        requests: [
+            ...excludeRequest(createsRecord ? requests : supersedeRequests(requests, request), request),
+            request,
+        ],
+    }));
+    return createsRecord ? update : update.catch(reportStorageFailure);
+};
+
+const sendRequest = async (session, request, payload, createsRecord) => {
     const { managerId } = session;
-    const isFirstSubmission = !useOutboxStore
+    const previousEntries = useOutboxStore
         .getState()
-        .requests.some(({ requestId }) => requestId === request.requestId);
-    await updateOutbox(managerId, ({ requests }) => ({ requests: [...excludeRequest(requests, request), request] }));
+        .requests.filter(({ requestId }) => requestId === request.requestId);
+    await storeRequest(managerId, request, createsRecord);
     try {
         assertCurrentSession(session);
         const result = await executeCommand(request.command, payload, request.requestId);
@@ -96,8 +120,11 @@ const sendRequest = async (session, request, payload) => {
             await markRequestApplied(managerId, request).catch(reportStorageFailure);
             throw new CommandError('already_applied', error.message);
         }
-        if (isFirstSubmission && (error.reason === 'offline' || !isRetryableError(error))) {
-            await removeRequest(managerId, request).catch(reportStorageFailure);
+        if (error.reason === 'offline' || !isRetryableError(error)) {
+            // This submission was not applied, but an earlier one with its `requestId` still can be.
+            await updateOutbox(managerId, ({ requests }) => ({
+                requests: [...excludeRequest(requests, request), ...previousEntries],
+            })).catch(reportStorageFailure);
         }
         throw error;
     }
@@ -124,8 +151,7 @@ export const submitCommand = async (command, payload, { createsRecord = false, p
         ...identity,
         requestId,
         params: {
-            ...params,
-            ...draft?.params,
+            ...pickBy({ ...params, ...draft?.params }, (value) => value !== undefined),
             ...pickBy(payload, (value, name) => value && ID_FIELD_PATTERN.test(name)),
         },
         unitIds: session.unitIds,
@@ -133,5 +159,5 @@ export const submitCommand = async (command, payload, { createsRecord = false, p
         isApplied: false,
     };
     setRequestInFlight(request, true);
-    return sendRequest(session, request, payload).finally(() => setRequestInFlight(request, false));
+    return sendRequest(session, request, payload, createsRecord).finally(() => setRequestInFlight(request, false));
 };

@@ -1,5 +1,7 @@
 // The outbox's forms in progress.
-import { omit } from 'es-toolkit/object';
+import { dateSchema } from '@smena/functions/domain/schemas';
+import { mapValues, omit } from 'es-toolkit/object';
+import { isPlainObject } from 'es-toolkit/predicate';
 import { deleteFile, importFile } from '../services/media.service';
 import { OUTBOX_DIRECTORY, updateOutbox, useOutboxStore } from './outbox.store';
 
@@ -20,6 +22,29 @@ export const findDraft = (command, params = {}) =>
             ),
         )
         .at(-1);
+
+const isDate = (value) => dateSchema.safeParse(value).success;
+
+const hasSameType = (value, defaultValue) => {
+    if (defaultValue === null || defaultValue === undefined) {
+        return value !== undefined;
+    }
+    if (Array.isArray(defaultValue)) {
+        return Array.isArray(value);
+    }
+    if (isPlainObject(defaultValue)) {
+        return (
+            isPlainObject(value) && Object.keys(defaultValue).every((key) => hasSameType(value[key], defaultValue[key]))
+        );
+    }
+    return isDate(defaultValue) ? isDate(value) : typeof value === typeof defaultValue;
+};
+
+/** @type {(defaultValues: object, storedValues: object) => object} A stored value of another type than its default is ignored. */
+export const restoreValues = (defaultValues, storedValues) =>
+    mapValues(defaultValues, (defaultValue, name) =>
+        hasSameType(storedValues[name], defaultValue) ? storedValues[name] : defaultValue,
+    );
 
 /** @type {(managerId: string, draftId: string, content: DraftContent, getPhotos?: (photos: object[]) => object[]) => Promise<void>} */
 export const saveDraft = (managerId, draftId, content, getPhotos = (photos) => photos) =>

@@ -1,6 +1,7 @@
 // A manager's work that the server does not have yet, or has not confirmed. It outlives the session and the process,
 // and opens only for its manager. A file exists while any entry lists it.
 import { CommandError } from '@smena/functions/domain/CommandError';
+import { dateSchema } from '@smena/functions/domain/schemas';
 import { differenceBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
@@ -29,6 +30,7 @@ import { getManagerId } from './session.store';
  * @property {string[]} unitIds The manager's units when it was sent.
  * @property {number} sentAt
  * @property {boolean} isApplied
+ * @property {boolean} [isSuperseded] A later request of its command concerned the same records.
  *
  * @typedef {{drafts: Record<string, Draft>, requests: CommandRequest[], submissions: object[], uploads: object[]}} Outbox
  */
@@ -40,7 +42,8 @@ export const OUTBOX_DIRECTORY = 'photos';
 const EMPTY_OUTBOX = { drafts: {}, requests: [], submissions: [], uploads: [] };
 
 const photosSchema = z.array(localFileSchema);
-const fieldsSchema = z.record(z.string(), z.unknown());
+// `date` is also read outside its form, which checks the other values when it restores them.
+const fieldsSchema = z.looseObject({ date: dateSchema.optional().catch(undefined) });
 const createOutboxSchema = ({ listOf, recordOf }) =>
     z.object({
         drafts: recordOf(
@@ -62,6 +65,7 @@ const createOutboxSchema = ({ listOf, recordOf }) =>
                 unitIds: z.array(z.string()),
                 sentAt: z.number(),
                 isApplied: z.boolean(),
+                isSuperseded: z.boolean().optional(),
             }),
         ).default([]),
         submissions: listOf(

@@ -15,7 +15,7 @@ import {
     VIEWPORTS,
 } from '../support/browser.js';
 import { createLeave } from '../support/company.js';
-import { deliverRequest, holdCommand, revokeSession } from '../support/faults.js';
+import { deliverRequest, failOutboxWrites, holdCommand, revokeSession, writeStoredDrafts } from '../support/faults.js';
 import { createItem } from '../support/files.js';
 import { readDevicePhotos } from '../support/filesPage.js';
 import { bindFlow, FLOWS } from '../support/flows/index.js';
@@ -81,6 +81,14 @@ const loseReply = async ({ page, submitForm, waitForCall }) => {
     expect(await deliverRequest(route)).toHaveProperty('result');
     await setOffline(page, true);
     await route.abort();
+    await expect(page.getByText('The server did not answer.')).toBeVisible();
+};
+
+/** Fails the call of `firstRoute` and both of its retries before they reach the server. */
+const abortAttempts = async (firstRoute, { page, waitForCall }) => {
+    await firstRoute.abort();
+    await (await waitForCall()).abort();
+    await (await waitForCall()).abort();
     await expect(page.getByText('The server did not answer.')).toBeVisible();
 };
 
@@ -334,4 +342,126 @@ test('suggestions that arrive after the session has ended change nothing', async
     await openForm();
     await expect(getButton(page, /^Mon \d+, .*Unassigned/)).toBeVisible();
     expect(await readState()).toMatchObject({ version: 1, assignedCount: 0 });
+});
+
+test('a change is applied again after a lost reply and a different change', async ({ startFlow }) => {
+    const { page, submitButton, waitForCall, readState } = await startFlow(FLOWS.changeDocumentStatus);
+    const chooseStatus = async (name) => {
+        await submitButton.click();
+        await page.getByRole('radio', { name, exact: true }).click();
+        return waitForCall();
+    };
+    const getRequestId = (route) => route.request().postDataJSON().data.requestId;
+    const firstRoute = await chooseStatus('Archived');
+    await abortAttempts(firstRoute, { page, waitForCall });
+    await (await chooseStatus('Signed')).continue();
+    await expect.poll(readState).toMatchObject({ status: 'signed' });
+    const lastRoute = await chooseStatus('Archived');
+    // Had the first request been applied unnoticed, the server would only repeat its result for the same id.
+    expect(getRequestId(lastRoute)).not.toBe(getRequestId(firstRoute));
+    await lastRoute.continue();
+    await expect.poll(readState).toMatchObject({ status: 'archived' });
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+    await expectNoUnfinishedWork(page);
+});
+
+test('a request that arrives after a refused edit and a discard turns from not saved to saved', async ({
+    startFlow,
+}) => {
+    const flow = FLOWS.requestBonus;
+    const run = await startFlow(flow);
+    const { page } = run;
+    await run.submitForm();
+    const firstRoute = await run.waitForCall();
+    await abortAttempts(firstRoute, run);
+    await getTextInput(page, 'Amount').fill('3000');
+    await run.submitForm();
+    const secondRoute = await run.waitForCall();
+    const employee = db.doc(`employees/${run.records.employees.ana.id}`);
+    const snapshot = await employee.get();
+    await employee.delete();
+    const response = await secondRoute.fetch({ timeout: 0 });
+    expect(await response.json()).toHaveProperty('error');
+    await employee.set(snapshot.data());
+    await secondRoute.fulfill({ response });
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Discard');
+    await expect(run.submitButton).toBeHidden();
+    await pressButton(page, 'Back');
+    await expect(getHomeRow(page, flow, 'Not saved')).toBeVisible();
+    await page.request.fetch(firstRoute.request(), { timeout: 0 });
+    await expect(getHomeRow(page, flow, 'Saved$')).toBeVisible();
+    await run.openForm();
+    await run.fillForm();
+    await run.submitForm();
+    await pressButton(page, 'Keep one');
+    await (await run.waitForCall()).continue();
+    await expect(run.submitButton).toBeHidden();
+    expect(await run.readState()).toMatchObject(flow.expectedState);
+});
+
+test('a full device warns once per form, and still sends a decision', async ({ startFlow }) => {
+    const { page, submitForm, waitForCall, readState } = await startFlow(FLOWS.approveLeave);
+    const warning = page.getByText('Free up some space');
+    const restoreWrites = await failOutboxWrites(page);
+    await getTextInput(page, 'Comment').fill('Enjoy');
+    await expect(warning).toBeVisible();
+    await expect(warning).toBeHidden();
+    await getTextInput(page, 'Comment').pressSequentially(' it');
+    await submitForm();
+    const route = await waitForCall();
+    expect(await warning.count()).toBe(0);
+    await route.continue();
+    await expect.poll(readState).toMatchObject({ status: 'approved', decisionComment: 'Enjoy it' });
+    await restoreWrites();
+});
+
+test('a row on Home opens its own draft, also with malformed values or a deleted record', async ({
+    company,
+    startFlow,
+}) => {
+    const { page } = await startFlow({ command: 'createBonus', openScreen: () => {} });
+    const employeeId = company.employees.ana.id;
+    const createBonusDraft = (amount) => ({
+        command: 'createBonus',
+        values: { employeeId, amount, reason: 'Night shift' },
+    });
+    await writeStoredDrafts(page, company.managers.regional, [
+        createBonusDraft('100'),
+        createBonusDraft(200),
+        {
+            command: 'createTimesheetEntry',
+            params: { employeeId },
+            values: { date: 'Monday', clockIn: 6, reason: 'Forgot phone' },
+        },
+        {
+            command: 'createLeaveRequest',
+            values: { employeeId, start: '2027-13-40', end: null, comment: 'Moving house' },
+        },
+        { command: 'decideLeaveRequest', params: { employeeId, leaveRequestId: 'deleted' }, values: { comment: 'No' } },
+    ]);
+    await restartApp(page);
+    await getHomeRow(page, FLOWS.requestBonus, 'Not sent').first().click();
+    await expect(getTextInput(page, 'Amount')).toHaveValue('100');
+    await pressButton(page, 'Start over');
+    await pressButton(page, 'Discard');
+    await expect(getTextInput(page, 'Reason')).toHaveValue('');
+    await pressButton(page, 'Back');
+    for (const [flow, label, expectedText] of [
+        [FLOWS.requestBonus, 'Reason', 'Night shift'],
+        [FLOWS.addTimesheetEntry, 'Reason', 'Forgot phone'],
+        [FLOWS.requestLeave, 'Comment', 'Moving house'],
+    ]) {
+        await getHomeRow(page, flow, 'Not sent').click();
+        await expect(getTextInput(page, label)).toHaveValue(expectedText);
+        await pressButton(page, 'Back');
+        await pressButton(page, 'Discard');
+    }
+    await getHomeRow(page, FLOWS.rejectLeave, 'Not sent').click();
+    await expect(page.getByText('No longer available')).toBeVisible();
+    await pressButton(page, 'Back');
+    await pressButton(page, `Remove from this list: ${FLOWS.rejectLeave.title}`);
+    await pressButton(page, 'Discard');
+    await expectNoUnfinishedWork(page);
 });

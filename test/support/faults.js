@@ -1,4 +1,5 @@
 // Faults between the app and the emulators.
+/* eslint-env browser */
 import { decodeJwt } from 'jose';
 import { db, waitUntil } from './backend.js';
 import { interceptCommand } from './schedulePage.js';
@@ -15,6 +16,34 @@ export const holdCommand = async (page, name) => {
 
 /** @type {(route: import('@playwright/test').Route) => Promise<object>} The server's reply, which the page does not get. */
 export const deliverRequest = async (route) => (await route.fetch({ timeout: 0 })).json();
+
+/** Makes every write of an outbox fail, as on a full device. Returns the function that ends the fault. */
+export const failOutboxWrites = async (page) => {
+    const originalSetItem = await page.evaluateHandle(() => {
+        const { setItem } = Storage.prototype;
+        Storage.prototype.setItem = function (key, text) {
+            if (key.startsWith('smena/photoQueue/')) {
+                throw new DOMException(`${key} exceeds the quota`, 'QuotaExceededError');
+            }
+            setItem.call(this, key, text);
+        };
+        return setItem;
+    });
+    return () =>
+        originalSetItem.evaluate((setItem) => {
+            Storage.prototype.setItem = setItem;
+        });
+};
+
+/** Replaces the stored outbox of `manager` with one that holds `drafts`, oldest first. The app reads it on a restart. */
+export const writeStoredDrafts = (page, manager, drafts) => {
+    const entries = drafts.map((draft, index) => [`draft-${index}`, { params: {}, photos: [], ...draft }]);
+    const value = { drafts: Object.fromEntries(entries), submissions: [], uploads: [] };
+    return page.evaluate(
+        ([key, text]) => localStorage.setItem(key, text),
+        [`smena/photoQueue/${manager.id}`, JSON.stringify({ version: 1, value })],
+    );
+};
 
 /** Revokes the session that sent the request of `route`. */
 export const revokeSession = async (route) => {

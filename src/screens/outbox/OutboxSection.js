@@ -45,6 +45,10 @@ const OutboxRow = ({ draft, request, status }) => {
           })
         : subject.date && formatDate(subject.date, 'weekdayDayMonth');
 
+    const openEntry = () => {
+        const [routeName, params] = status === 'applied' ? ['Activity'] : getRoute(subject);
+        navigation.navigate(routeName, draft ? { ...params, draftId: draft.id } : params);
+    };
     const removeEntry = async () => {
         if (!draft || (await confirmDiscard())) {
             await Promise.all([
@@ -58,7 +62,7 @@ const OutboxRow = ({ draft, request, status }) => {
             icon={icon}
             title={title}
             subtitle={joinDetails(employee && getFullName(employee), timeText)}
-            onPress={() => navigation.navigate(...(status === 'applied' ? ['Activity'] : getRoute(subject)))}
+            onPress={openEntry}
             actions={
                 status === 'pending' ? null : (
                     <IconAction icon="x" label={t('outbox.remove', { title })} onPress={removeEntry} />

@@ -1,10 +1,16 @@
-import { useReducer } from 'react';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { DraftIdContext } from '../../hooks/useDraftForm';
 
-/** Gives `Form` the prop `onRestart`, which mounts it anew. */
+/** Gives `Form` the prop `onRestart`, which mounts it with a new draft. The route parameter `draftId` selects its first. */
 export const withRestart = (Form) => {
     const RestartableForm = (props) => {
-        const [restartCount, restartForm] = useReducer((count) => count + 1, 0);
-        return <Form key={restartCount} {...props} onRestart={restartForm} />;
+        const [draftId, setDraftId] = useState(props.route?.params?.draftId);
+        return (
+            <DraftIdContext.Provider value={draftId}>
+                <Form key={draftId} {...props} onRestart={() => setDraftId(createUuid())} />
+            </DraftIdContext.Provider>
+        );
     };
     return RestartableForm;
 };

@@ -16,12 +16,11 @@ import ScrollContent from '../../components/ScrollContent';
 import TimeInputField from '../../components/TimeInputField';
 import UnavailableState from '../../components/UnavailableState';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useDraftScreenForm } from '../../hooks/useDraftForm';
+import { useDraftScreenForm, useInitialDraft } from '../../hooks/useDraftForm';
 import { useEmployeeMonth, useEmployeeTime } from '../../hooks/useEmployeeMonth';
 import { useEmployees, useLocations } from '../../hooks/useOrganization';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { createTimesheetEntry } from '../../services/timesheet.service';
-import { findDraft } from '../../stores/formDrafts';
 import RestoredDraftAlert from '../outbox/RestoredDraftAlert';
 import { withRestart } from '../outbox/withRestart';
 import { NextDayField, ReasonField } from './EntryFields';
@@ -37,7 +36,7 @@ const ManualEntryForm = ({ employee, initialDate, onRestart }) => {
     const { records: locations } = useLocations();
     const { today, homeLocation, getTimeZone } = useEmployeeTime(employee);
     const params = { employeeId: employee.id, date: initialDate };
-    const [date, setDate] = useState(() => findDraft(ENTRY_COMMAND, params)?.values.date ?? initialDate ?? today);
+    const [date, setDate] = useState(useInitialDraft(ENTRY_COMMAND, params).values?.date ?? initialDate ?? today);
     const { records } = useEmployeeMonth(employee.id, getMonthStart(date));
     const {
         locationId = homeLocation?.id ?? '',

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import { useTranslation } from 'react-i18next';
 import ScreenLayout from '../../../components/ScreenLayout';
 import { withRestart } from '../../outbox/withRestart';
@@ -9,7 +10,7 @@ const HandoverScreen = ({ route, onRestart }) => {
     const kind = route.name === HANDOVER_ROUTES.issue ? 'issue' : 'return';
     return (
         <ScreenLayout title={t(`equipment.${kind}.title`)}>
-            <HandoverForm kind={kind} initialValues={route.params} onRestart={onRestart} />
+            <HandoverForm kind={kind} initialValues={omit(route.params ?? {}, ['draftId'])} onRestart={onRestart} />
         </ScreenLayout>
     );
 };
