@@ -117,7 +117,8 @@ export const useDraftForm = (schema, defaultValues, { command, params, isEnabled
         isDirty,
         isRestored,
         files,
-        addFile: (source, assertFiles) => addDraftFile(managerId, id, getContent(), source, assertFiles),
+        addFile: (source, assertFiles) =>
+            addDraftFile(managerId, id, () => (isClosedRef.current ? null : getContent()), source, assertFiles),
         removeFile: (file) =>
             saveDraft(managerId, id, getContent(), (photos) => photos.filter((photo) => photo.id !== file.id)),
         submit: (sendCommand) => submitDraft({ id, command, params }, sendCommand),

@@ -56,11 +56,16 @@ export const saveDraft = (managerId, draftId, content, getPhotos = (photos) => p
 
 /**
  * Stores the file of `source`, and then its entry. `assertFiles` receives the draft's files with the new one.
+ * `getContent` is called once the file is stored, and returns null if the form was discarded meanwhile.
  *
- * @type {(managerId: string, draftId: string, content: DraftContent, source: object, assertFiles: (files: object[]) => void) => Promise<void>}
+ * @type {(managerId: string, draftId: string, getContent: () => ?DraftContent, source: object, assertFiles: (files: object[]) => void) => Promise<void>}
  */
-export const addDraftFile = async (managerId, draftId, content, source, assertFiles) => {
+export const addDraftFile = async (managerId, draftId, getContent, source, assertFiles) => {
     const file = await importFile(source, OUTBOX_DIRECTORY);
+    const content = getContent();
+    if (!content) {
+        return deleteFile(file);
+    }
     try {
         assertFiles([...(useOutboxStore.getState().drafts[draftId]?.photos ?? []), file]);
         await saveDraft(managerId, draftId, content, (photos) => [...photos, file]);

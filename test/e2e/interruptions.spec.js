@@ -15,11 +15,18 @@ import {
     VIEWPORTS,
 } from '../support/browser.js';
 import { createLeave } from '../support/company.js';
-import { deliverRequest, failOutboxWrites, holdCommand, revokeSession, writeStoredDrafts } from '../support/faults.js';
-import { createItem } from '../support/files.js';
-import { readDevicePhotos } from '../support/filesPage.js';
+import {
+    deliverRequest,
+    failOutboxWrites,
+    holdCommand,
+    holdFileWrite,
+    revokeSession,
+    writeStoredDrafts,
+} from '../support/faults.js';
+import { createItem, drawPhoto } from '../support/files.js';
+import { chooseFiles, readDevicePhotos } from '../support/filesPage.js';
 import { bindFlow, FLOWS } from '../support/flows/index.js';
-import { getTextInput, openProfileAction } from '../support/flows/steps.js';
+import { expectImageCount, getTextInput, openProfileAction } from '../support/flows/steps.js';
 import { listUpcomingDates } from '../support/requests.js';
 import { test as baseTest, expect } from './fixtures.js';
 
@@ -463,5 +470,30 @@ test('a row on Home opens its own draft, also with malformed values or a deleted
     await pressButton(page, 'Back');
     await pressButton(page, `Remove from this list: ${FLOWS.rejectLeave.title}`);
     await pressButton(page, 'Discard');
+    await expectNoUnfinishedWork(page);
+});
+
+test('a file that is still being stored undoes neither typing nor a discard', async ({ startFlow }) => {
+    const { command, openScreen, draftRowName } = FLOWS.returnItem;
+    const { page } = await startFlow({ command, openScreen });
+    const chooseHeldFile = async () => {
+        const completeWrite = await holdFileWrite(page);
+        await chooseFiles(page, { 'photo.jpg': drawPhoto('Printer') });
+        return completeWrite;
+    };
+    const completeFirstWrite = await chooseHeldFile();
+    await getTextInput(page, 'Condition').fill('Cracked lid');
+    await completeFirstWrite();
+    await expectImageCount(page, /^Photo \d/, 1);
+    await restartApp(page);
+    await pressButton(page, draftRowName);
+    await expect(getTextInput(page, 'Condition')).toHaveValue('Cracked lid');
+
+    const completeSecondWrite = await chooseHeldFile();
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'Discard');
+    await expectNoUnfinishedWork(page);
+    await completeSecondWrite();
+    await expect.poll(() => readDevicePhotos(page)).toEqual({});
     await expectNoUnfinishedWork(page);
 });

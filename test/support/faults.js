@@ -35,6 +35,20 @@ export const failOutboxWrites = async (page) => {
         });
 };
 
+/** Holds the device's next write of a file. The returned function waits for that write, and completes it. */
+export const holdFileWrite = async (page) => {
+    const hold = await page.evaluateHandle(() => {
+        const { put } = Cache.prototype;
+        const heldWrite = Promise.withResolvers();
+        Cache.prototype.put = function (...parameters) {
+            Cache.prototype.put = put;
+            return new Promise((resolve) => heldWrite.resolve(() => this.put(...parameters).then(resolve)));
+        };
+        return heldWrite;
+    });
+    return () => hold.evaluate(({ promise }) => promise.then((completeWrite) => completeWrite()));
+};
+
 /** Replaces the stored outbox of `manager` with one that holds `drafts`, oldest first. The app reads it on a restart. */
 export const writeStoredDrafts = (page, manager, drafts) => {
     const entries = drafts.map((draft, index) => [`draft-${index}`, { params: {}, photos: [], ...draft }]);
