@@ -2,7 +2,7 @@ import { listDates } from '../../functions/domain/time.js';
 import { listRecords } from '../support/backend.js';
 import { getButton, pressButton, signIn } from '../support/browser.js';
 import { buildShift, createSchedule, getRelativeWeekStart } from '../support/company.js';
-import { assignFromList, getSlot, openNextWeek } from '../support/schedulePage.js';
+import { assignFromList, getSlot, interceptCommand, openNextWeek } from '../support/schedulePage.js';
 import { expect, test } from './fixtures.js';
 
 const createWeek = ({ locations }, weekOffset, employees, options) => {
@@ -58,6 +58,24 @@ test('a slot that is filled while suggestions run is left alone', async ({ compa
     await deliverReply();
     await expect(page.getByText('2 suggestions')).toBeVisible();
     await expect(getSlot(page, 'Mon', 'Ana Jović$')).toBeVisible();
+});
+
+test('a slow save of the copied week does not count toward the timeout of the suggestions', async ({
+    company,
+    openApp,
+}) => {
+    await createWeek(company, 0, [], { isPublished: true });
+    const page = await openApp();
+    await page.clock.install();
+    await signIn(page, company.managers.local.loginEmail);
+    await openNextWeek(page);
+    const interceptedSave = new Promise((resolve) => interceptCommand(page, 'saveSchedule', resolve));
+    await pressButton(page, 'AI suggest');
+    await pressButton(page, 'Copy and suggest');
+    const saveRoute = await interceptedSave;
+    await page.clock.fastForward(10_000);
+    await saveRoute.continue();
+    await expect(page.getByText('3 suggestions')).toBeVisible();
 });
 
 test('a slow, unreachable or refusing server shows a message and leaves editing working', async ({

@@ -12,6 +12,8 @@ import { useScheduleText } from '../useScheduleText';
 import { buildExplanations, buildSuggestionChanges } from './suggestionChanges';
 
 const SUGGESTION_TIMEOUT_MS = 10_000;
+/** For loading the week to copy, and for saving the draft. Either can outlast the suggestions in a large week. */
+const PREPARATION_TIMEOUT_MS = 60_000;
 
 /** Returns the handler of AI suggest. A reply is ignored after the timeout, or once the manager has left the week. */
 export const useSuggesting = (editor) => {
@@ -28,7 +30,7 @@ export const useSuggesting = (editor) => {
     const getCurrentEditor = () => (editorRef.current?.scheduleId === scheduleId ? editorRef.current : null);
 
     const offerLastPublishedWeek = async () => {
-        const source = await withTimeout(() => fetchLastPublishedWeek(scheduleId), SUGGESTION_TIMEOUT_MS);
+        const source = await withTimeout(() => fetchLastPublishedWeek(scheduleId), PREPARATION_TIMEOUT_MS);
         if (!source?.shifts.length) {
             showToast(t('suggestions.needsShifts'), 'info');
             return false;
@@ -55,9 +57,12 @@ export const useSuggesting = (editor) => {
     };
 
     const requestSuggestions = async () => {
-        await waitForAutosave(scheduleId, editor.isPublished);
+        await withTimeout(() => waitForAutosave(scheduleId, editor.isPublished), PREPARATION_TIMEOUT_MS);
         const { shifts } = getCurrentEditor() ?? editor;
-        const result = await fetchSuggestions(scheduleId, getEdits(scheduleId).changes);
+        const result = await withTimeout(
+            () => fetchSuggestions(scheduleId, getEdits(scheduleId).changes),
+            SUGGESTION_TIMEOUT_MS,
+        );
         await addExplanations(scheduleId, buildExplanations(result, shifts));
         return result;
     };
@@ -79,7 +84,7 @@ export const useSuggesting = (editor) => {
     return async () => {
         try {
             if (editor.shifts.length > 0 || (await offerLastPublishedWeek())) {
-                const result = await withTimeout(requestSuggestions, SUGGESTION_TIMEOUT_MS);
+                const result = await requestSuggestions();
                 if (getCurrentEditor()) {
                     applySuggestions(getCurrentEditor(), result);
                 }
