@@ -16,7 +16,8 @@ import {
     openDevice,
     VIEWPORTS,
 } from '../test/support/browser.js';
-import { CAPTURE_STOPS, deleteTemporaryRecords } from '../test/support/captureStops.js';
+import { deleteTemporaryRecords } from '../test/support/captureSteps.js';
+import { CAPTURE_STOPS } from '../test/support/captureStops.js';
 import { findLayoutProblems } from '../test/support/layoutCheck.js';
 import { createDriver, runTour } from '../test/support/screenTour.js';
 

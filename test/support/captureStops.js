@@ -1,86 +1,32 @@
 // The tour with the sheets and states that only the screenshots visit. They leave the server's data as it was.
-import { range } from 'es-toolkit/math';
-import { db } from './backend.js';
-import { dragOver, enterPin, restartApp, setOffline, waitUntilCached } from './browser.js';
+import { enterPin, restartApp, setOffline, waitUntilCached } from './browser.js';
+import {
+    addFormerEmployeeShift,
+    addLateArrivals,
+    allowDownloads,
+    blockDownloads,
+    blockScheduleSaves,
+    cancelDrag,
+    corruptOutbox,
+    deleteTemporaryRecords,
+    exitByDiscarding,
+    fillField,
+    openEntry,
+    refuseHandoverPhotos,
+    restartWithoutMapToken,
+    runOnPage,
+    scrollTo,
+    searchFor,
+    selectOption,
+    selectTab,
+    startDrag,
+    TAKE_PHOTO,
+    waitForAlertToClose,
+    waitForControl,
+    waitForToast,
+} from './captureSteps.js';
 import { denyCamera } from './filesPage.js';
-import { interceptCommand } from './schedulePage.js';
 import { defineMenuItem, defineStop, RECORD_ROW, SLOT, TOUR_STOPS } from './tourStops.js';
-
-const temporaryRecords = [];
-
-const selectTab = (name) => ({ role: 'tab', name });
-const selectOption = (name) => ({ role: 'radio', name });
-const fillField = (name, text) => (driver) => driver.findControls({ role: 'textbox', name }).fill(text);
-const searchFor = (text) => (driver) => driver.page.getByRole('searchbox').fill(text);
-const waitForControl = (step) => (driver) => driver.findControls(step).waitFor();
-const scrollTo = (step) => (driver) =>
-    driver.findControls(step).evaluateAll(([element]) => element?.scrollIntoView({ block: 'center' }));
-const runOnPage =
-    (action, ...parameters) =>
-    ({ page }) =>
-        action(page, ...parameters);
-const exitByDiscarding = (exitKey) => ({ exitSteps: [exitKey, 'common.discard.confirm'] });
-
-/** Adds `copyCount` temporary copies of the records that `query` finds, with `fields` changed. */
-const copyRecords =
-    (query, fields, copyCount = 1) =>
-    async () => {
-        const { docs } = await query.get();
-        for (const index of range(copyCount)) {
-            const source = docs[index % docs.length];
-            temporaryRecords.push(await source.ref.parent.add({ ...source.data(), ...fields }));
-        }
-    };
-
-/** @type {() => Promise<*>} */
-export const deleteTemporaryRecords = () =>
-    Promise.all(temporaryRecords.splice(0).map((reference) => reference.delete()));
-
-// The copies belong to no location, so the per-minute job leaves them alone.
-const addLateArrivals = copyRecords(
-    db.collection('lateness'),
-    { locationId: 'none', status: 'present', isCurrent: true },
-    7,
-);
-
-const addFormerEmployeeShift = copyRecords(
-    db
-        .collection('shifts')
-        .where('isPublished', '==', true)
-        .where('locationId', '==', 'vracar')
-        .orderBy('start', 'desc')
-        .limit(1),
-    { employeeId: 'dorcol-former' },
-);
-
-const DOWNLOAD_URL = '**/downloadMedia';
-const blockDownloads = ({ page }) => page.route(DOWNLOAD_URL, (route) => route.abort());
-const allowDownloads = ({ page }) => page.unroute(DOWNLOAD_URL);
-
-const startDrag = ({ page, findControls }) =>
-    dragOver(page, findControls({ role: 'checkbox', name: /^Đorđe/ }), findControls(SLOT).first());
-const cancelDrag = ({ page }) => page.mouse.move(0, 0, { steps: 2 }).then(() => page.mouse.up());
-
-const blockScheduleSaves = ({ page }) => interceptCommand(page, 'saveSchedule', (route) => route.abort());
-
-const refuseHandoverPhotos = async ({ page }) => {
-    const error = { status: 'INVALID_ARGUMENT', message: 'refused', details: { reason: 'unsupported_file_type' } };
-    await interceptCommand(page, 'issueEquipment', (route) =>
-        route.fulfill({ json: { result: { handoverId: 'screenshot' } } }),
-    );
-    await page.route('**/uploadMedia', (route) => route.fulfill({ status: 400, json: { error } }));
-};
-
-const waitForToast = ({ page }) => page.getByRole('alert').hover();
-const waitForAlertToClose = ({ page }) => page.getByRole('alert').waitFor({ state: 'hidden' });
-
-/** Early in a month, the sample entry is in the previous one. */
-const openEntry = (name) => [
-    async ({ findControls }) => (await findControls(name).count()) || findControls('common.previousMonth').click(),
-    name,
-];
-
-const TAKE_PHOTO = ['media.takePhoto', 'media.camera.shutter', 'common.done'];
 
 /** These follow the children that the parent has in the tour. A stop that leaves edits on the device comes last. */
 const STOPS_BY_PARENT = {
@@ -308,6 +254,10 @@ const STOPS_BY_PARENT = {
             ],
             [defineStop('restored-draft', 'outbox.commands.createLeaveRequest', [], exitByDiscarding('common.back'))],
         ),
+        defineStop('data-loss', [corruptOutbox, runOnPage(restartApp), waitForControl('common.close')], [], {
+            exitSteps: ['common.close'],
+        }),
+        defineStop('map-without-token', [restartWithoutMapToken, waitForControl('map.title'), 'map.title']),
     ],
 };
 
