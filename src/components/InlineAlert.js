@@ -5,6 +5,8 @@ import AppIcon from './AppIcon';
 import AppText from './AppText';
 
 const MIN_MESSAGE_WIDTH = 128;
+/** The actions move under a message that would need more than about three lines beside them. */
+const WIDTH_PER_CHARACTER = 3;
 const TONE_ICONS = { danger: 'alert-circle', warning: 'alert-triangle', success: 'check-circle' };
 
 /** `children` are trailing actions, such as an ActionButton of the `link` variant. */
@@ -15,7 +17,7 @@ const InlineAlert = ({ message, tone = 'danger', icon = TONE_ICONS[tone] ?? 'inf
         <View
             role="alert"
             className="shrink grow flex-row items-center gap-2.5 py-2.5"
-            style={{ flexBasis: MIN_MESSAGE_WIDTH * useFontScale() }}
+            style={{ flexBasis: Math.max(MIN_MESSAGE_WIDTH, message.length * WIDTH_PER_CHARACTER) * useFontScale() }}
         >
             <AppIcon name={icon} size={18} tone={tone} />
             <AppText variant="compact" tone={tone} className="flex-1">
