@@ -6,11 +6,13 @@ import equipment from './equipment/index.js';
 import leave from './leave/index.js';
 import requests from './requests/index.js';
 import schedule from './schedule/index.js';
+import checkSession from './session/checkSession.js';
 import team from './team/index.js';
 import timesheets from './timesheets/index.js';
 
 /** @type {Record<string, import('./executeCommand.js').Command>} */
 export const COMMANDS = {
+    checkSession,
     listAuditEvents,
     ...attendance,
     ...bonuses,

@@ -1,9 +1,10 @@
 // Serves every screen's data: the cached copy first, then server snapshots, with one listener per distinct query.
-import { throttle } from 'es-toolkit/function';
+import { debounce, throttle } from 'es-toolkit/function';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import { setListenerFailing } from '../stores/connection.store';
 import { readCacheEntry, writeCacheEntry } from './cache.service';
+import { executeCommand } from './command.service';
 import { onListenersInSync, openListener } from './listener.service';
 
 /**
@@ -18,6 +19,7 @@ import { onListenersInSync, openListener } from './listener.service';
 const IDLE_LISTENER_MS = 30_000;
 const MAX_IDLE_SUBSCRIPTION_COUNT = 40;
 const CACHE_WRITE_INTERVAL_MS = 1000;
+const SESSION_CHECK_DELAY_MS = 250;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -31,6 +33,12 @@ const publishStagedUpdates = () => {
     stagedUpdates.clear();
     updates.forEach((publishUpdate) => publishUpdate());
 };
+
+// A denial does not say whether a record left the manager's scope or the session ended. A refusal of this call ends it.
+const checkSession = debounce(
+    () => executeCommand('checkSession', {}).catch((error) => console.warn('session was not confirmed', error.reason)),
+    SESSION_CHECK_DELAY_MS,
+);
 
 class Subscription {
     consumerCount = 0;
@@ -95,6 +103,7 @@ class Subscription {
         if (isDenied) {
             this.store.setState({ data: undefined, isLive: false, error: 'denied' });
             this.writeCache(undefined);
+            checkSession();
             return;
         }
         console.warn(`listener on ${this.spec.collection} failed`, error.message);
@@ -184,6 +193,7 @@ export const readLiveData = (spec) =>
 /** @type {() => void} Closes every listener and drops its data from memory. */
 export const closeSubscriptions = () => {
     subscriptions.forEach((subscription) => subscription.dispose());
+    checkSession.cancel();
     stopSyncListener?.();
     stopSyncListener = null;
 };

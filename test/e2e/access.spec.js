@@ -180,3 +180,21 @@ test('another manager on the same device finds nothing of the first', async ({ c
     await expect(getButton(page, /^Dorćol/)).toBeVisible();
     await expect(page.getByText('Vračar')).toHaveCount(0);
 });
+
+test('a revocation ends the session even if the listener on the manager record misses it', async ({
+    company,
+    openApp,
+}) => {
+    const manager = company.managers.local;
+    const page = await openApp();
+    await page.route('**/Listen/channel?*', (route) =>
+        route.continue({
+            postData: route.request().postData()?.replace(`managers%2F${manager.id}%22`, 'managers%2Fother%22'),
+        }),
+    );
+    await signIn(page, manager.loginEmail);
+    await pressButton(page, 'Team');
+    await expect(page.getByText('Ana Jović')).toBeVisible();
+    await db.doc(`managers/${manager.id}`).update({ active: false });
+    await expect(page.getByText('Your session has ended.')).toBeVisible();
+});

@@ -141,6 +141,7 @@ const buildTeamExamples = ({ orgUnits, locations, managers, employees: { ana, dj
             deleteTimesheetEntry: [{ ...correction, timesheetEntryId: createId('manual') }],
             updateEmployee: [{ employeeId: djordje.id, changes }],
             openFormerEmployeeShifts: [{ employeeId: createId('former') }],
+            checkSession: [{}],
             refreshAttendance: [{}],
         },
     };
